@@ -1,0 +1,16 @@
+export const units = {
+  speed: { kmh: 'km/h', mph: 'mph', kn: 'kn' },
+  speedName: { kmh: 'km/h', mph: 'mph', kn: 'knots' },
+  distance: { kmh: 'km', mph: 'mi', kn: 'nmi' },
+  length: { kmh: 'm', mph: 'ft', kn: 'm' },
+  temperature: { celsius: '°C', fahrenheit: '°F' },
+  consumption: { l100km: 'L/100', mpgUs: 'mpg', mpgUk: 'mpg' },
+  consumptionName: { l100km: 'L/100 km', mpgUs: 'mpg US', mpgUk: 'mpg UK' },
+  volume: { l100km: 'L', mpgUs: 'gal', mpgUk: 'gal' },
+  fuelRate: { l100km: 'L/h', mpgUs: 'gal/h', mpgUk: 'gal/h' },
+  rpm: 'rpm',
+  percent: '%',
+  seconds: '{{seconds}} s',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+} as const;
