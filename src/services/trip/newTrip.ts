@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+
+import type { Trip, TripFigures, Vehicle, VehicleType } from '../../database/entities';
+import { getLocalDate, shiftToLocalTime } from '../../utils/localDate';
+
+const ACTIVITY_BY_VEHICLE_TYPE = {
+  car: 'drive',
+  truck: 'drive',
+  motorcycle: 'ride',
+  bicycle: 'ride',
+  boat: 'cruise',
+  other: 'trip',
+} as const satisfies Record<VehicleType, string>;
+
+const MORNING_START_HOUR = 5;
+const AFTERNOON_START_HOUR = 12;
+const EVENING_START_HOUR = 17;
+const NIGHT_START_HOUR = 22;
+
+export const EMPTY_FIGURES: TripFigures = {
+  distanceM: 0,
+  movingTimeS: 0,
+  durationS: 0,
+  maxSpeedKmh: 0,
+  avgSpeedKmh: 0,
+  hadObd: false,
+  fuelUsedL: null,
+  fuelDistanceM: 0,
+};
+
+export interface TripStart extends Pick<Trip, 'id' | 'startedAtMs' | 'utcOffsetMinutes'> {
+  vehicle: Pick<Vehicle, 'id' | 'type'> | null;
+}
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' | 'night' {
+  if (hour < MORNING_START_HOUR || hour >= NIGHT_START_HOUR) return 'night';
+  if (hour < AFTERNOON_START_HOUR) return 'morning';
+  return hour < EVENING_START_HOUR ? 'afternoon' : 'evening';
+}
+
+/** Returns a `recording` trip with its default title and local date, and no points. */
+export function createNewTrip({ id, vehicle, startedAtMs, utcOffsetMinutes }: TripStart, translate: TFunction): Trip {
+  const activity = ACTIVITY_BY_VEHICLE_TYPE[vehicle?.type ?? 'other'];
+  const dayPeriod = getDayPeriod(shiftToLocalTime(startedAtMs, utcOffsetMinutes).getUTCHours());
+  return {
+    ...EMPTY_FIGURES,
+    id,
+    vehicleId: vehicle?.id ?? null,
+    title: translate(`recording.defaultTitle.${activity}.${dayPeriod}`),
+    purpose: null,
+    note: '',
+    startedAtMs,
+    endedAtMs: null,
+    localStartDate: getLocalDate(startedAtMs, utcOffsetMinutes),
+    utcOffsetMinutes,
+    state: 'recording',
+    pauseReason: null,
+    isAutoStarted: false,
+    pointCount: 0,
+    routePreview: [],
+  };
+}
