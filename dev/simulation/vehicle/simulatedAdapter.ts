@@ -1,0 +1,57 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { TimeSource } from '../../../src/services/clock/clock';
+import type { ObdDependencies } from '../../../src/services/obd/obdService';
+import { createTransport, type ObdTransport } from '../../../src/services/obd/transport/obdTransport';
+import { createFakeBluetoothSource, type FakeBluetoothSource } from '../../standins/fakeBluetoothSource';
+import { createElm327, type PidData } from './elm327';
+import { createEngineModel } from './engineModel';
+import { createMemoryLink } from './memoryLink';
+
+export const REPLY_LATENCY_MS = 80;
+
+/** A diesel of the kind that reports no fuel rate. */
+const DIESEL_OVERRIDES: PidData = { '51': '04', '5E': null };
+
+export interface SimulatedAdapterState {
+  isIgnitionOn: boolean;
+  /** The link stays open, but no reply arrives. */
+  isSilent: boolean;
+  /** Takes effect at the next connection, like `acceptsMultiPid`. */
+  isDiesel: boolean;
+  acceptsMultiPid: boolean;
+}
+
+export interface SimulatedAdapter {
+  dependencies: ObdDependencies & { bluetooth: FakeBluetoothSource };
+  store: StoreApi<SimulatedAdapterState>;
+}
+
+/** An ELM327 in a car that drives at `getSpeedKmh()`. Every address leads to it, and no socket is opened. */
+export function createSimulatedAdapter(timeSource: TimeSource, getSpeedKmh: () => number): SimulatedAdapter {
+  const store = createStore<SimulatedAdapterState>(() => ({
+    isIgnitionOn: true,
+    isSilent: false,
+    isDiesel: false,
+    acceptsMultiPid: true,
+  }));
+  const advanceEngine = createEngineModel();
+
+  function createSimulatedTransport(): ObdTransport {
+    const { isDiesel, acceptsMultiPid } = store.getState();
+    const answerCommand = createElm327({
+      multiPid: acceptsMultiPid ? 'supported' : 'firstOnly',
+      getPidData() {
+        if (!store.getState().isIgnitionOn) return null;
+        return { ...advanceEngine(timeSource.getMonotonicTimeMs(), getSpeedKmh()), ...(isDiesel && DIESEL_OVERRIDES) };
+      },
+    });
+    return createTransport(
+      createMemoryLink(timeSource, (command) =>
+        store.getState().isSilent ? [] : [{ text: answerCommand(command), delayMs: REPLY_LATENCY_MS }],
+      ),
+    );
+  }
+
+  return { store, dependencies: { bluetooth: createFakeBluetoothSource(), createTransport: createSimulatedTransport } };
+}

@@ -1,0 +1,111 @@
+import type { Clock } from '../../clock/clock';
+import type { VehicleCapabilities } from '../engine/fuelRate';
+import { BITMAP_PIDS, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
+import type { CommandChannel, RequestResult } from './commandChannel';
+import { discoverVehicle, requestPids, type VehicleDescription } from './discoverVehicle';
+import { initializeAdapter } from './initializeAdapter';
+import { AdapterResetError, ObdError } from './obdError';
+import { createPollSchedule } from './pollSchedule';
+import { createRequestPacer } from './requestPacer';
+
+/** About two seconds of requests, which outlasts the ECU's silence while the engine cranks. */
+const MAX_RESYNCHRONIZATION_ATTEMPT_COUNT = 8;
+const MAX_CONSECUTIVE_RESET_COUNT = 3;
+
+export type SessionEvent =
+  | { type: 'initialising' }
+  /** The device has answered as an ELM327. The vehicle may still be off. */
+  | { type: 'identified' }
+  | { type: 'discovered'; supportedPids: string[] }
+  /** `refusedNames` have no current value. */
+  | { type: 'reply'; values: PidValues; refusedNames: PidName[]; capabilities: VehicleCapabilities };
+
+/** Outlives a connection. */
+export interface AdapterQuirks {
+  /** Some clones restart or drop the link on a multi-PID request; another probe would do the same. */
+  failsOnMultiPid: boolean;
+}
+
+export interface SessionOptions {
+  channel: CommandChannel;
+  clock: Clock;
+  quirks: AdapterQuirks;
+  selectPolledNames: (capabilities: VehicleCapabilities) => PidName[];
+  onEvent: (event: SessionEvent) => void;
+}
+
+/**
+ * Requests the first bitmap until it is answered. No polling request contains that PID, so late replies are discarded
+ * meanwhile; and every vehicle supports it, so continued refusal means that the ignition is off.
+ */
+async function resynchronize(channel: CommandChannel, waitUntilDue: () => Promise<void>): Promise<void> {
+  for (let attemptIndex = 0; attemptIndex < MAX_RESYNCHRONIZATION_ATTEMPT_COUNT; attemptIndex++) {
+    await waitUntilDue();
+    const { outcome } = await requestPids(channel, [BITMAP_PIDS[0]]);
+    if (outcome === 'supportedPids') return;
+  }
+  throw new ObdError('noVehicle', `No PID bitmap arrived in ${MAX_RESYNCHRONIZATION_ATTEMPT_COUNT} attempts.`);
+}
+
+function needsResynchronization({ outcome }: RequestResult): boolean {
+  return outcome !== 'values' && outcome !== 'malformed' && outcome !== 'adapterError';
+}
+
+async function pollVehicle(options: SessionOptions, vehicle: VehicleDescription, onValues: () => void): Promise<never> {
+  const { channel, clock, quirks, selectPolledNames, onEvent } = options;
+  const schedule = createPollSchedule(
+    vehicle.mayAcceptMultiPid && !quirks.failsOnMultiPid ? 'untested' : 'unsupported',
+  );
+  const waitUntilDue = createRequestPacer(clock);
+  const supportedNames = PID_NAMES.filter((name) => vehicle.supportedPids.includes(PIDS[name].pid));
+
+  function getCapabilities(): VehicleCapabilities {
+    return {
+      availableNames: supportedNames.filter((name) => !schedule.isSuspended(name)),
+      reportedFuel: vehicle.reportedFuel,
+    };
+  }
+
+  for (;;) {
+    await waitUntilDue();
+    const polledNames = selectPolledNames(getCapabilities());
+    if (polledNames.length === 0) throw new ObdError('noVehicle', 'The vehicle answers none of the polled PIDs.');
+    const names = schedule.selectRequest(polledNames, clock.getMonotonicTimeMs());
+
+    // The flag stays set only when the probe, or the resynchronization after it, throws.
+    const isProbe = names.length > 1 && schedule.getMultiPidSupport() === 'untested';
+    if (isProbe) quirks.failsOnMultiPid = true;
+
+    const result = await requestPids(
+      channel,
+      names.map((name) => PIDS[name].pid),
+    );
+    const refusedNames = schedule.recordResult(names, result, clock.getMonotonicTimeMs());
+    if (result.outcome === 'values') onValues();
+    const values = result.outcome === 'values' ? result.values : {};
+    onEvent({ type: 'reply', values, refusedNames, capabilities: getCapabilities() });
+    if (needsResynchronization(result)) await resynchronize(channel, waitUntilDue);
+
+    if (isProbe) quirks.failsOnMultiPid = false;
+  }
+}
+
+/** Initializes the adapter and polls the vehicle, again after each reset. It ends only by rejecting, with ObdError. */
+export async function runSession(options: SessionOptions): Promise<never> {
+  const { channel, onEvent } = options;
+  let resetCount = 0;
+  while (resetCount < MAX_CONSECUTIVE_RESET_COUNT) {
+    try {
+      onEvent({ type: 'initialising' });
+      await initializeAdapter(channel);
+      onEvent({ type: 'identified' });
+      const vehicle = await discoverVehicle(channel);
+      onEvent({ type: 'discovered', supportedPids: vehicle.supportedPids });
+      await pollVehicle(options, vehicle, () => (resetCount = 0));
+    } catch (error) {
+      if (!(error instanceof AdapterResetError)) throw error;
+      resetCount += 1;
+    }
+  }
+  throw new ObdError('noResponse', `The adapter reset itself ${resetCount} times without delivering a value.`);
+}
