@@ -4,6 +4,24 @@ import { getTripValues, parseTripRow, TRIP_COLUMNS, type TripRow } from './tripR
 
 export type TripDetails = Pick<Trip, 'title' | 'purpose' | 'note'>;
 
+const PROGRESS_COLUMN_NAMES = [
+  'endedAtMs',
+  'state',
+  'pauseReason',
+  'distanceM',
+  'movingTimeS',
+  'durationS',
+  'maxSpeedKmh',
+  'avgSpeedKmh',
+  'hadObd',
+  'fuelUsedL',
+  'fuelDistanceM',
+  'pointCount',
+  'routePreview',
+] as const satisfies (keyof TripRow)[];
+
+const PROGRESS_ASSIGNMENTS = PROGRESS_COLUMN_NAMES.map((name) => `${name} = excluded.${name}`).join(', ');
+
 export async function getTrip(reader: SqlReader, tripId: string): Promise<Trip | null> {
   const row = await getFirstRow<TripRow>(reader, `SELECT ${TRIP_COLUMNS} FROM trips WHERE id = ?`, [tripId]);
   return row && parseTripRow(row);
@@ -12,6 +30,17 @@ export async function getTrip(reader: SqlReader, tripId: string): Promise<Trip |
 export async function insertTrip(transaction: SqlExecutor, trip: Trip): Promise<void> {
   const values = getTripValues(trip);
   await transaction.run(`INSERT INTO trips (${TRIP_COLUMNS}) VALUES (${createPlaceholders(values.length)})`, values);
+}
+
+/** Inserts the trip or updates its progress. A vehicle that was deleted in the meantime leaves it unassigned. */
+export async function saveTripProgress(transaction: SqlExecutor, trip: Trip): Promise<void> {
+  const vehicle = await getFirstRow(transaction, 'SELECT id FROM vehicles WHERE id = ?', [trip.vehicleId]);
+  const values = getTripValues({ ...trip, vehicleId: vehicle ? trip.vehicleId : null });
+  await transaction.run(
+    `INSERT INTO trips (${TRIP_COLUMNS}) VALUES (${createPlaceholders(values.length)})
+     ON CONFLICT (id) DO UPDATE SET ${PROGRESS_ASSIGNMENTS}`,
+    values,
+  );
 }
 
 export async function updateTripDetails(transaction: SqlExecutor, tripId: string, details: TripDetails): Promise<void> {

@@ -1,0 +1,59 @@
+import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
+import { computeDistanceM } from '../../utils/geo';
+import { computeImpliedSpeedKmh, getAccuracyM, isSignalGap, type TimedPosition } from './fixMath';
+
+const HISTORY_DURATION_MS = 10_000;
+const MIN_HISTORY_LENGTH = 3;
+
+/** Over a shorter interval, position noise dominates the implied speed. */
+const MIN_STEP_MS = 900;
+
+/** The position clearly advances when it leaves its accuracy circle along a mostly straight path. */
+const MIN_DISPLACEMENT_PER_ACCURACY = 1.5;
+const MIN_STRAIGHTNESS = 0.6;
+
+/** How far the speed over two steps may exceed the slower of them. One displaced position lengthens only one. */
+const MAX_STEP_SPEED_RATIO = 1.15;
+
+/** Returns `history` with `position` appended and expired positions removed. */
+export function appendToHistory(history: TimedPosition[], position: TimedPosition): TimedPosition[] {
+  const newest = history.at(-1);
+  if (newest && position.timeMs - newest.timeMs < MIN_STEP_MS) return history;
+  return [...history, position].filter(
+    ({ timeMs }, index) =>
+      position.timeMs - timeMs <= HISTORY_DURATION_MS || index > history.length - MIN_HISTORY_LENGTH,
+  );
+}
+
+function isClearlyAdvancing(history: TimedPosition[], newest: TimedPosition): boolean {
+  let pathM = 0;
+  let worstAccuracyM = getAccuracyM(newest);
+  let later = newest;
+  for (const position of history.slice(0, -1).reverse()) {
+    pathM += computeDistanceM(position, later);
+    worstAccuracyM = Math.max(worstAccuracyM, getAccuracyM(position));
+    later = position;
+    const displacementM = computeDistanceM(position, newest);
+    if (displacementM < MIN_STRAIGHTNESS * pathM) return false;
+    const spansTwoSteps = position !== history.at(-2) || history.length < MIN_HISTORY_LENGTH;
+    if (spansTwoSteps && displacementM >= MIN_DISPLACEMENT_PER_ACCURACY * worstAccuracyM) return true;
+  }
+  return false;
+}
+
+/**
+ * Returns the speed at the newest position of `history`, from positions alone. It takes two steps that agree, so that
+ * one noisy position creates no speed; null means that there are too few.
+ */
+export function deriveSpeedKmh(history: TimedPosition[]): number | null {
+  const [newest, middle, oldest] = history.slice(-MIN_HISTORY_LENGTH).reverse();
+  if (!newest || !middle) return null;
+  if (!isClearlyAdvancing(history, newest)) return 0;
+  if (!oldest) return null;
+  const earlierSpeedKmh = computeImpliedSpeedKmh(oldest, middle);
+  const laterSpeedKmh = computeImpliedSpeedKmh(middle, newest);
+  // The speed can really change over a long step, and noise matters little there.
+  if (isSignalGap(middle, newest) && earlierSpeedKmh >= MIN_MOVING_SPEED_KMH) return laterSpeedKmh;
+  const maxSpeedKmh = MAX_STEP_SPEED_RATIO * Math.min(earlierSpeedKmh, laterSpeedKmh);
+  return Math.min(computeImpliedSpeedKmh(oldest, newest), maxSpeedKmh);
+}

@@ -1,0 +1,118 @@
+import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
+import { MS_PER_MINUTE } from '../../constants/units';
+import { computeDistanceM } from '../../utils/geo';
+import {
+  computeImpliedSpeedKmh,
+  computeTravelM,
+  getAccuracyM,
+  isSignalGap,
+  MAX_FIX_INTERVAL_MS,
+  MAX_VEHICLE_SPEED_KMH,
+} from '../gps/fixMath';
+import type { AcceptedFix } from '../gps/speedFilter';
+
+/** Distance is summed over chords of at least this length, because shorter ones mostly measure receiver noise. */
+const MIN_CHORD_M = 10;
+
+/** A departure counts once the position has left its accuracy circle and the speeds account for half of the way. */
+const MIN_DEPARTURE_PER_ACCURACY = 2;
+const MIN_EXPLAINED_FRACTION = 0.5;
+
+/** A displacement that no speed explains counts from this length, if it is accurate and lasts. */
+const MIN_UNEXPLAINED_DISPLACEMENT_M = 50;
+const MIN_UNEXPLAINED_PER_ACCURACY = 4;
+const MIN_UNEXPLAINED_DURATION_MS = MS_PER_MINUTE;
+
+/** Well beyond the jumps of a parked receiver, so it counts at once. */
+const CERTAIN_DISPLACEMENT_M = 250;
+
+/** A receiver can repeat an old position for this long, and then catch up in one jump. */
+const MAX_POSITION_LAG_MS = MS_PER_MINUTE;
+
+export interface DistanceMeter {
+  lastFix: AcceptedFix;
+  /** The start of the current chord. It stays in place while the vehicle is parked. */
+  referenceFix: AcceptedFix;
+  /** The part of the current chord that earlier steps have already reported. */
+  reportedChordM: number;
+  isMoving: boolean;
+  /** The distance that the speeds imply since the last standstill. */
+  speedTravelM: number;
+  /** How long fixes have shown an unexplained displacement. */
+  displacedDurationMs: number;
+}
+
+/** What lies between two consecutive fixes. */
+export interface Step {
+  /** The state after the step. */
+  meter: DistanceMeter;
+  /** True for the first fix, which has no predecessor. */
+  startsSegment: boolean;
+  intervalMs: number;
+  distanceM: number;
+  movingTimeMs: number;
+}
+
+function createDistanceMeter(fix: AcceptedFix): DistanceMeter {
+  return {
+    lastFix: fix,
+    referenceFix: fix,
+    reportedChordM: 0,
+    isMoving: false,
+    speedTravelM: 0,
+    displacedDurationMs: 0,
+  };
+}
+
+function isMovingStep(from: AcceptedFix, to: AcceptedFix): boolean {
+  return isSignalGap(from, to) ? computeImpliedSpeedKmh(from, to) > MIN_MOVING_SPEED_KMH : to.speedKmh > 0;
+}
+
+function continuesMoving({ isMoving, lastFix }: DistanceMeter, fix: AcceptedFix): boolean {
+  if (!isMoving) return false;
+  if (isSignalGap(lastFix, fix) && computeDistanceM(lastFix, fix) >= MIN_UNEXPLAINED_DISPLACEMENT_M) return true;
+  return fix.speedKmh > 0 && isMovingStep(lastFix, fix);
+}
+
+function isDeparture(fix: AcceptedFix, chordM: number, speedTravelM: number): boolean {
+  const minChordM = Math.max(MIN_CHORD_M, MIN_DEPARTURE_PER_ACCURACY * getAccuracyM(fix));
+  return chordM >= minChordM && speedTravelM >= MIN_EXPLAINED_FRACTION * chordM;
+}
+
+function isDisplaced(referenceFix: AcceptedFix, fix: AcceptedFix, chordM: number): boolean {
+  const noiseM = MIN_UNEXPLAINED_PER_ACCURACY * (getAccuracyM(referenceFix) + getAccuracyM(fix));
+  return chordM >= Math.max(MIN_UNEXPLAINED_DISPLACEMENT_M, noiseM);
+}
+
+/** Measures the step from `meter.lastFix` to `fix`, which must be later. A null `meter` starts a segment. */
+export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step {
+  const emptyStep = { meter: createDistanceMeter(fix), intervalMs: 0, distanceM: 0, movingTimeMs: 0 };
+  if (!meter) return { ...emptyStep, startsSegment: true };
+  const { lastFix, referenceFix } = meter;
+  const intervalMs = fix.timeMs - lastFix.timeMs;
+  const chordM = computeDistanceM(referenceFix, fix);
+  // No vehicle made this jump, so one of its ends was a wrong position.
+  if (chordM > computeTravelM(MAX_VEHICLE_SPEED_KMH, intervalMs + MAX_POSITION_LAG_MS)) {
+    return { ...emptyStep, startsSegment: false, intervalMs };
+  }
+
+  const movingTimeMs = isMovingStep(lastFix, fix) ? intervalMs : 0;
+  const stepTravelM = computeTravelM((lastFix.speedKmh + fix.speedKmh) / 2, movingTimeMs);
+  const speedTravelM = movingTimeMs > 0 ? meter.speedTravelM + stepTravelM : 0;
+  const observedMs = Math.min(intervalMs, MAX_FIX_INTERVAL_MS);
+  const displacedDurationMs = isDisplaced(referenceFix, fix, chordM) ? meter.displacedDurationMs + observedMs : 0;
+  const isMoving = continuesMoving(meter, fix) || isDeparture(fix, chordM, speedTravelM);
+  const hasRelocated = chordM >= CERTAIN_DISPLACEMENT_M || displacedDurationMs >= MIN_UNEXPLAINED_DURATION_MS;
+
+  const reportedChordM = isMoving || hasRelocated ? Math.max(meter.reportedChordM, chordM) : meter.reportedChordM;
+  const isChordComplete = hasRelocated || (isMoving && chordM >= MIN_CHORD_M);
+  return {
+    meter: isChordComplete
+      ? { ...createDistanceMeter(fix), isMoving }
+      : { lastFix: fix, referenceFix, reportedChordM, isMoving, speedTravelM, displacedDurationMs },
+    startsSegment: false,
+    intervalMs,
+    distanceM: reportedChordM - meter.reportedChordM,
+    movingTimeMs,
+  };
+}
