@@ -12,7 +12,7 @@ export function createFakeAlertDependencies(): { alertPlayer: FakeAlertPlayer } 
       alerts,
       canPlaySoundInBackground: false,
       playSound: async () => void alerts.push('sound'),
-      vibrate: () => void alerts.push('vibration'),
+      vibrate: async () => void alerts.push('vibration'),
     },
   };
 }

@@ -1,1 +1,71 @@
-export const settings = {} as const;
+export const settings = {
+  units: {
+    title: 'Units',
+    engineTitle: 'Temperature and consumption',
+    speed: 'Speed unit',
+    temperature: 'Temperature unit',
+    consumption: 'Consumption unit',
+  },
+  theme: { title: 'Theme', names: { dark: 'Dark', light: 'Light', neon: 'Neon', classic: 'Classic' } },
+  recording: {
+    title: 'Recording',
+    autoStart: 'Start trips automatically',
+    autoStartHint: 'After 10 seconds of movement. Keeps GPS on, which uses battery.',
+    foregroundOnly: {
+      title: 'Trips start only while the app is open',
+      message: 'To start them with the screen off, allow location in the background.',
+    },
+  },
+  accuracy: {
+    title: 'Accuracy filter',
+    summary: 'Ignore positions worse than {{accuracy}}',
+    message: 'Less accurate positions are left out of your speed and trips.',
+    levels: {
+      strict: 'Open sky only',
+      careful: 'Cleaner routes, with more gaps',
+      standard: 'Recommended',
+      relaxed: 'Tall buildings and forests',
+      loose: 'Very poor reception',
+    },
+  },
+  hud: { title: 'Head-up display', rpm: 'Show RPM', rpmHint: 'While an adapter is connected' },
+  vehicles: { title: 'Vehicles', active: 'Active', adapterPaired: 'Adapter paired' },
+  permissions: {
+    title: 'Permissions',
+    allowed: 'Allowed',
+    allow: 'Allow',
+    turnOn: 'Turn on',
+    location: {
+      title: 'Location',
+      requestable: 'Needed to measure your speed',
+      denied: 'Blocked in your phone’s settings',
+      disabled: 'Switched off on this phone',
+      approximate: 'Approximate only. Speed needs precise location.',
+    },
+    backgroundLocation: { title: 'Location in the background', missing: 'Needed with the screen off' },
+    notifications: { title: 'Notifications', missing: 'Needed for alerts in other apps' },
+  },
+  about: {
+    title: 'About',
+    row: 'About Waymeter',
+    version: 'Version {{version}}',
+    tagline: 'A GPS speedometer, trip log and engine display for any vehicle.',
+    privacy: {
+      title: 'Privacy',
+      storage: { title: 'No account, no ads, no tracking', text: 'Your trips are stored on this phone.' },
+      map: { title: 'Maps come from Google', text: 'Google sees which area you look at when a trip shows a map.' },
+      sharing: { title: 'You decide what is shared', text: 'Exports and backups go only where you send them.' },
+    },
+    safety: {
+      title: 'Safety',
+      attention: { title: 'Set up before you set off', text: 'Don’t handle the phone while you drive or ride.' },
+      accuracy: { title: 'Road signs come first', text: 'GPS speed lags slightly, and stops in tunnels.' },
+      adapter: { title: 'The adapter only reads', text: 'Waymeter never changes anything in your vehicle.' },
+    },
+    credits: {
+      title: 'Credits',
+      fonts: { title: 'Inter, Barlow and Bitter typefaces', text: 'SIL Open Font License 1.1' },
+      icons: { title: 'Material Design Icons', text: 'By Pictogrammers, Apache License 2.0' },
+    },
+  },
+} as const;

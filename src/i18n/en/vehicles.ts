@@ -1,1 +1,37 @@
-export const vehicles = {} as const;
+export const vehicles = {
+  addTitle: 'Add vehicle',
+  editTitle: 'Edit vehicle',
+  name: {
+    label: 'Name',
+    placeholder: 'Family car',
+    required: 'Enter a name for this vehicle.',
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+  },
+  type: 'Type',
+  odometer: {
+    label: 'Odometer reading (optional)',
+    addHint: 'Your trips are added to this reading.',
+    editHint: 'Now {{odometer}}. Enter your vehicle’s reading to correct it.',
+    invalid: 'Enter a number from 0 to {{max}}.',
+  },
+  engine: {
+    title: 'Engine',
+    panel: 'Show engine panel',
+    panelHint: 'Readings from an OBD-II adapter, on the dashboard',
+    fuel: 'Fuel',
+    fuelTypes: { unknown: 'Automatic', petrol: 'Petrol', diesel: 'Diesel' },
+    displacement: 'Engine size (optional)',
+    displacementHint: 'Used to estimate consumption when the engine doesn’t report it.',
+    displacementInvalid: 'Enter litres from {{min}} to {{max}}. For example, 1600 cc is {{example}}.',
+  },
+  deletion: {
+    action: 'Delete vehicle',
+    title: 'Delete {{name}}?',
+    message: 'You can keep its trips in the log as “Unassigned”, or delete them too. This can’t be undone.',
+    keepTrips: 'Delete, keep its trips',
+    deleteTrips: 'Delete with its trips',
+    stopTripFirst: 'A vehicle can’t be deleted during a trip.',
+    lastVehicle: 'This is your only vehicle. Add another one to delete it.',
+    done: '{{name}} deleted',
+  },
+} as const;

@@ -17,7 +17,7 @@ export function createAlertDispatcher(context: ServiceContext, alertPlayer: Aler
 
   async function playAlert(alertType: AlertType): Promise<void> {
     if (alertType === 'sound') await alertPlayer.playSound();
-    else if (alertType === 'vibration') alertPlayer.vibrate();
+    else if (alertType === 'vibration') await alertPlayer.vibrate();
     else flashes.emit();
   }
 

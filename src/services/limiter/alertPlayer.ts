@@ -3,5 +3,5 @@ export interface AlertPlayer {
   canPlaySoundInBackground: boolean;
   /** Resolves when playback has started. */
   playSound: () => Promise<void>;
-  vibrate: () => void;
+  vibrate: () => Promise<void>;
 }
