@@ -1,14 +1,5 @@
 import { createServices, type Dependencies, type Services } from '../../src/services/createServices';
-import type { VehicleInput } from '../../src/services/vehicles/vehicleService';
-
-export const DEFAULT_VEHICLE: VehicleInput = {
-  name: 'Golf',
-  type: 'car',
-  showsEnginePanel: true,
-  fuelType: null,
-  engineDisplacementL: null,
-  odometerReadingM: null,
-};
+import { DEFAULT_VEHICLE } from './defaultVehicle';
 
 /** Starts the services as they are after onboarding: an empty database gets `DEFAULT_VEHICLE`. */
 export async function startNodeServices(dependencies: Dependencies): Promise<Services> {

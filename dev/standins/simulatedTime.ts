@@ -68,3 +68,11 @@ export function createSimulatedTime(options: SimulatedTimeOptions): SimulatedTim
     },
   };
 }
+
+/** Enough for the longest chain of `await`s that a timer starts without waiting for input or output. */
+const MICROTASK_FLUSH_COUNT = 50;
+
+/** A `flushPromises` for a browser, where waiting for the next task after every timer would be too slow. */
+export async function flushMicrotasks(): Promise<void> {
+  for (let count = 0; count < MICROTASK_FLUSH_COUNT; count++) await Promise.resolve();
+}
