@@ -18,5 +18,5 @@ export function useActiveVehicle(): Vehicle {
 /** The odometers in meters by vehicle id, without the open trip. */
 export function useVehicleOdometers(): UseQueryResult<Record<string, number>> {
   const { database } = useServices();
-  return useQuery({ queryKey: ['vehicles', 'odometers'], queryFn: () => getVehicleOdometers(database) });
+  return useQuery({ queryKey: ['trips', 'odometers'], queryFn: () => getVehicleOdometers(database) });
 }

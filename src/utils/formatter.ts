@@ -31,7 +31,7 @@ export interface Formatter {
   formatTemperature: (temperatureC: number | null) => Quantity;
   formatConsumption: (consumptionL100: number | null) => Quantity;
   formatFuelRate: (consumptionLph: number | null) => Quantity;
-  formatVolume: (volumeL: number | null) => Quantity;
+  formatVolume: (volumeL: number | null, fractionDigits?: number) => Quantity;
   formatRpm: (rpm: number | null) => Quantity;
   formatPercent: (percent: number | null) => Quantity;
   /** "24:36" or "1:05:09". */

@@ -14,7 +14,7 @@ export const dashboard = {
   limiter: { on: 'Limiter on', off: 'Limiter off', over: 'Over the limit' },
   gps: {
     accuracy: '±{{accuracy}}',
-    available: 'GPS ready',
+    good: 'GPS ready',
     none: 'Searching',
     weak: 'Weak signal',
     off: 'No location',

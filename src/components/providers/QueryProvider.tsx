@@ -1,0 +1,45 @@
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useServices';
+import type { DataChange } from '../../services/serviceContext';
+
+/** Trip queries also hold vehicle names and odometers. */
+const STALE_KEY_PREFIXES: Record<DataChange, DataChange[]> = { trips: ['trips'], vehicles: ['vehicles', 'trips'] };
+
+/** Queries read the local database: they run offline, and are stale only after a data change. */
+export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
+  const { dataChanges, reportError, translate } = useServices();
+  const { showMessage } = useFeedback();
+
+  const [queryClient] = useState(
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+          mutations: { networkMode: 'always', gcTime: 0 },
+        },
+        queryCache: new QueryCache({ onError: (error) => reportError(error) }),
+        mutationCache: new MutationCache({
+          onError(error, _variables, _result, mutation) {
+            if (mutation.options.onError) return;
+            reportError(error);
+            showMessage(translate('common.actionFailed'));
+          },
+        }),
+      }),
+  );
+
+  useEffect(() => {
+    const unsubscribe = dataChanges.subscribe((change) => {
+      for (const prefix of STALE_KEY_PREFIXES[change]) void queryClient.invalidateQueries({ queryKey: [prefix] });
+    });
+    return () => {
+      unsubscribe();
+      queryClient.clear();
+    };
+  }, [dataChanges, queryClient]);
+
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

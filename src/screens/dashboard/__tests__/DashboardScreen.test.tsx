@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
+import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
+import { createFaultyConnection } from '../../../../dev/standins/faultyConnection';
+import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+
+jest.mock('expo-keep-awake');
+
+async function renderRecordingTrip(dependencies = createNodeDependencies()) {
+  const app = await renderApp({ dependencies });
+  await app.drive(60, 3);
+  await press('Start trip');
+  await app.drive(60, 30);
+  return app;
+}
+
+describe('the gauge', () => {
+  it('shows the speed and the accuracy', async () => {
+    const { drive } = await renderApp();
+    await drive(87, 3);
+
+    expect(screen.getByLabelText('Speed: 87 km/h')).toBeOnTheScreen();
+    expect(screen.getByLabelText('GPS: ±5 m')).toBeOnTheScreen();
+  });
+
+  it('shows a dash and "Searching" after 5 s without a fix', async () => {
+    const { advanceTime, drive } = await renderApp();
+    await drive(87, 3);
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText('Speed: not available')).toHaveTextContent('—');
+    expect(screen.getByLabelText('GPS: Searching')).toBeOnTheScreen();
+  });
+
+  it('reports a weak signal while fixes are too inaccurate', async () => {
+    const { drive } = await renderApp();
+    await drive(87, 3);
+    await drive(87, 6, { overrides: { accuracyM: 80 } });
+
+    expect(screen.getByLabelText('GPS: Weak signal')).toBeOnTheScreen();
+  });
+
+  it('adds the open trip to the odometer', async () => {
+    await renderRecordingTrip();
+
+    expect(screen.getByLabelText('Odometer: 0.5 km')).toBeOnTheScreen();
+  });
+
+  it('is current again when the Dashboard returns from another tab', async () => {
+    const { drive } = await renderApp();
+    await press('Trips', 'tab');
+    await drive(42, 3);
+    await press('Dashboard', 'tab');
+
+    expect(screen.getByLabelText('Speed: 42 km/h')).toBeOnTheScreen();
+  });
+});
+
+describe('the trip card', () => {
+  it('shows the figures of the open trip', async () => {
+    await renderRecordingTrip();
+
+    for (const label of ['Distance: 0.5 km', 'Duration: 0:30', 'Average: 60 km/h', 'Max: 60 km/h']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('stays paused while driving after Pause', async () => {
+    const { drive } = await renderRecordingTrip();
+    await press('Pause trip');
+    await drive(60, 30);
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: 0.5 km')).toBeOnTheScreen();
+  });
+
+  it('records again after Resume', async () => {
+    await renderRecordingTrip();
+    await press('Pause trip');
+    await press('Resume trip');
+
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
+  it('shows an automatic pause', async () => {
+    const { drive } = await renderRecordingTrip();
+    await drive(0, 610);
+
+    expect(screen.getByText('Paused until you move')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the screen awake only once a trip records', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  await renderApp();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  await press('Start trip');
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+it('shows a banner for as long as writes fail', async () => {
+  const dependencies = createNodeDependencies();
+  const { openConnection } = dependencies;
+  let isDiskFull = false;
+  dependencies.openConnection = async () => createFaultyConnection(await openConnection(), () => isDiskFull);
+  dependencies.reportError = jest.fn();
+  const { drive } = await renderRecordingTrip(dependencies);
+
+  isDiskFull = true;
+  await drive(60, 10);
+  expect(screen.getByText('Can’t save your trip right now')).toBeOnTheScreen();
+
+  isDiskFull = false;
+  await drive(60, 10);
+  expect(screen.queryByText('Can’t save your trip right now')).not.toBeOnTheScreen();
+});
+
+describe('without background permission', () => {
+  function renderForegroundOnlyTrip() {
+    const dependencies = createNodeDependencies();
+    dependencies.permissionSource.store.setState({ backgroundLocation: 'requestable' });
+    return renderRecordingTrip(dependencies);
+  }
+
+  it('warns at Start', async () => {
+    await renderForegroundOnlyTrip();
+
+    expect(screen.getByText('Recording only while Waymeter is open')).toBeOnTheScreen();
+  });
+
+  it('warns on return', async () => {
+    const { dependencies, drive } = await renderForegroundOnlyTrip();
+    await runInApp(() => dependencies.appVisibility.setVisible(false));
+    await drive(60, 60);
+    await runInApp(() => dependencies.appVisibility.setVisible(true));
+
+    expect(screen.getByText('Part of your trip was not recorded')).toBeOnTheScreen();
+  });
+
+  it('removes the warning once the permission is granted from it', async () => {
+    await renderForegroundOnlyTrip();
+    await press('Allow in background');
+    await press('Allow in background');
+
+    expect(screen.queryByText('Recording only while Waymeter is open')).not.toBeOnTheScreen();
+  });
+});
+
+describe('switching the vehicle during a trip', () => {
+  async function selectSecondVehicle() {
+    const { services } = await renderRecordingTrip();
+    await runInApp(() => services.vehicles.addVehicle({ ...DEFAULT_VEHICLE, name: 'Van' }));
+    await press('Vehicle: Golf');
+    await press(/^Van/, 'radio');
+  }
+
+  it('switches after the trip is stopped', async () => {
+    await selectSecondVehicle();
+    await press('Stop trip');
+
+    expect(screen.getByRole('button', { name: 'Vehicle: Van' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
+  });
+
+  it('changes nothing when the user keeps recording', async () => {
+    await selectSecondVehicle();
+    await press('Keep recording');
+
+    expect(screen.getByRole('button', { name: 'Vehicle: Golf' })).toBeOnTheScreen();
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+});
