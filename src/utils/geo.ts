@@ -7,6 +7,10 @@ const FULL_TURN_DEGREES = 360;
 
 export const METERS_PER_DEGREE_LATITUDE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export function getMetersPerDegreeLongitude(lat: number): number {
+  return METERS_PER_DEGREE_LATITUDE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 export function isValidCoordinate({ lat, lon }: Coordinate): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
@@ -30,9 +34,8 @@ export function unwrapLongitude(lon: number, referenceLon: number): number {
 
 /** Returns `origin` moved by a distance that is small against the Earth's radius. */
 export function offsetCoordinate(origin: Coordinate, northM: number, eastM: number): Coordinate {
-  const metersPerDegreeLongitude = METERS_PER_DEGREE_LATITUDE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE_LATITUDE,
-    lon: unwrapLongitude(origin.lon + eastM / metersPerDegreeLongitude, 0),
+    lon: unwrapLongitude(origin.lon + eastM / getMetersPerDegreeLongitude(origin.lat), 0),
   };
 }
