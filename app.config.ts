@@ -92,6 +92,8 @@ const config: ExpoConfig = {
         sounds: ['./assets/sounds/speed_alert.wav', './assets/sounds/silence.wav'],
       },
     ],
+    // The app is in English only, so a right-to-left system language must not mirror its layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-splash-screen', { image: './assets/icon/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR }],
     [
       'react-native-maps',
