@@ -1,1 +1,34 @@
-export const trips = {} as const;
+export const trips = {
+  empty: { title: 'No trips yet — start one from the dashboard.', action: 'Go to dashboard' },
+  noMatches: { title: 'No trips match this filter', action: 'Show all trips' },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayTotals_one: '{{count}} trip · {{distance}}',
+  dayTotals_other: '{{count}} trips · {{distance}}',
+  withAdapter: 'recorded with an adapter',
+  filter: {
+    vehicle: 'Vehicle',
+    allVehicles: 'All vehicles',
+    showPurpose: 'Filter by purpose',
+    clearPurpose: 'Remove the purpose filter',
+    allPurposes: 'All',
+  },
+  purpose: 'Purpose',
+  purposes: { business: 'Business', private: 'Private' },
+  delete: {
+    action: 'Delete trip',
+    title: 'Delete this trip?',
+    message: '“{{title}}” ({{distance}}) will be removed from your log and your totals. This can’t be undone.',
+    done: 'Trip deleted',
+  },
+  missing: 'This trip is no longer in your log',
+  edit: {
+    heading: 'Edit trip',
+    title: 'Title',
+    noPurpose: 'Not set',
+    note: 'Note',
+    noteHint: 'The purpose and note appear in the mileage report.',
+    titleRequired: 'Give the trip a title.',
+    tooLong: 'Use at most {{maxLength}} characters.',
+  },
+} as const;
