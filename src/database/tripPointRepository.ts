@@ -41,6 +41,14 @@ export async function insertTripPoints(transaction: SqlExecutor, tripId: string,
   }
 }
 
+export async function deleteTripPointsFrom(
+  transaction: SqlExecutor,
+  tripId: string,
+  startIndex: number,
+): Promise<void> {
+  await transaction.run(`DELETE FROM tripPoints WHERE ${POINTS_OF_TRIP} AND pointIndex >= ?`, [tripId, startIndex]);
+}
+
 /** Returns up to `limit` points in order, beginning at `startIndex`. */
 export function listTripPoints(
   reader: SqlReader,

@@ -1,4 +1,7 @@
-import type { Coordinate } from '../database/entities';
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
 
 /** The mean radius of the WGS 84 ellipsoid. */
 const EARTH_RADIUS_M = 6_371_008.8;

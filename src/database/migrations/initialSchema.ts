@@ -84,4 +84,10 @@ CREATE TABLE tripPoints (
   consumptionL100 REAL,
   PRIMARY KEY (tripKey, pointIndex)
 ) WITHOUT ROWID;
+
+-- The recorder's state for the open trip, as JSON. It is written with each batch of points.
+CREATE TABLE tripCheckpoints (
+  tripId TEXT PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
+  checkpoint TEXT NOT NULL
+) WITHOUT ROWID;
 `;

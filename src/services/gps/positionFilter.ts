@@ -1,7 +1,7 @@
-import { KMH_PER_MPS } from '../../constants/units';
-import { computeDistanceM } from '../../utils/geo';
 import { computeImpliedSpeedKmh, computeTravelM, getAccuracyM, MAX_VEHICLE_SPEED_KMH } from './fixMath';
 import type { LocationFix } from './locationSource';
+import { KMH_PER_MPS } from '../../constants/units';
+import { computeDistanceM } from '../../utils/geo';
 
 /** How much faster than its known speed a vehicle may have been between two fixes. */
 const SPEED_MARGIN_KMH = 50;
@@ -13,6 +13,9 @@ const MAX_PREDICTION_MS = 30_000;
 /** A jump that no speed explains is accepted once this many fixes have stayed with it for this long. */
 const JUMP_CONFIRMATION_COUNT = 3;
 const JUMP_CONFIRMATION_MS = 5000;
+
+/** A fix that is back within this fraction of a jump shows that the jump was an outlier. */
+const MAX_RETURN_RATIO = 0.25;
 
 /** A first fix that precedes the second by this many of the following intervals is a cached one. */
 const CACHED_FIX_INTERVAL_RATIO = 10;
@@ -55,7 +58,10 @@ export function createPositionFilter(): PositionFilter {
 
   function continuesCandidates(fix: LocationFix): boolean {
     const newest = candidates.at(-1);
-    return !newest || (fix.timeMs > newest.timeMs && isReachable(newest, fix, MAX_VEHICLE_SPEED_KMH));
+    if (!newest) return true;
+    const hasReturned =
+      lastFix && computeDistanceM(lastFix, fix) < MAX_RETURN_RATIO * computeDistanceM(lastFix, newest);
+    return !hasReturned && fix.timeMs > newest.timeMs && isReachable(newest, fix, MAX_VEHICLE_SPEED_KMH);
   }
 
   function confirmFirstFix(): LocationFix[] {

@@ -1,8 +1,8 @@
-import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
-import { KMH_PER_MPS, MS_PER_SECOND } from '../../constants/units';
 import { appendToHistory, deriveSpeedKmh } from './derivedSpeed';
 import { computeImpliedSpeedKmh, MAX_VEHICLE_SPEED_KMH, type TimedPosition } from './fixMath';
 import type { LocationFix } from './locationSource';
+import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
+import { KMH_PER_MPS, MS_PER_SECOND } from '../../constants/units';
 
 /** Changes of speed per second: up to the first is ordinary, and above the second is always a spike. */
 const ORDINARY_CHANGE_KMH = 20;

@@ -13,9 +13,9 @@ import type { AcceptedFix } from '../gps/speedFilter';
 
 /** Distance is summed over chords of at least this length, because shorter ones mostly measure receiver noise. */
 const MIN_CHORD_M = 10;
+const MIN_CHORD_PER_ACCURACY = 2;
 
-/** A departure counts once the position has left its accuracy circle and the speeds account for half of the way. */
-const MIN_DEPARTURE_PER_ACCURACY = 2;
+/** A departure counts once it is a full chord long and the speeds account for this much of it. */
 const MIN_EXPLAINED_FRACTION = 0.5;
 
 /** A displacement that no speed explains counts from this length, if it is accurate and lasts. */
@@ -74,11 +74,6 @@ function continuesMoving({ isMoving, lastFix }: DistanceMeter, fix: AcceptedFix)
   return fix.speedKmh > 0 && isMovingStep(lastFix, fix);
 }
 
-function isDeparture(fix: AcceptedFix, chordM: number, speedTravelM: number): boolean {
-  const minChordM = Math.max(MIN_CHORD_M, MIN_DEPARTURE_PER_ACCURACY * getAccuracyM(fix));
-  return chordM >= minChordM && speedTravelM >= MIN_EXPLAINED_FRACTION * chordM;
-}
-
 function isDisplaced(referenceFix: AcceptedFix, fix: AcceptedFix, chordM: number): boolean {
   const noiseM = MIN_UNEXPLAINED_PER_ACCURACY * (getAccuracyM(referenceFix) + getAccuracyM(fix));
   return chordM >= Math.max(MIN_UNEXPLAINED_DISPLACEMENT_M, noiseM);
@@ -101,11 +96,13 @@ export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step
   const speedTravelM = movingTimeMs > 0 ? meter.speedTravelM + stepTravelM : 0;
   const observedMs = Math.min(intervalMs, MAX_FIX_INTERVAL_MS);
   const displacedDurationMs = isDisplaced(referenceFix, fix, chordM) ? meter.displacedDurationMs + observedMs : 0;
-  const isMoving = continuesMoving(meter, fix) || isDeparture(fix, chordM, speedTravelM);
+  const isFullChord = chordM >= Math.max(MIN_CHORD_M, MIN_CHORD_PER_ACCURACY * getAccuracyM(fix));
+  const isDeparture = isFullChord && speedTravelM >= MIN_EXPLAINED_FRACTION * chordM;
+  const isMoving = isDeparture || continuesMoving(meter, fix);
   const hasRelocated = chordM >= CERTAIN_DISPLACEMENT_M || displacedDurationMs >= MIN_UNEXPLAINED_DURATION_MS;
 
   const reportedChordM = isMoving || hasRelocated ? Math.max(meter.reportedChordM, chordM) : meter.reportedChordM;
-  const isChordComplete = hasRelocated || (isMoving && chordM >= MIN_CHORD_M);
+  const isChordComplete = hasRelocated || (isMoving && isFullChord);
   return {
     meter: isChordComplete
       ? { ...createDistanceMeter(fix), isMoving }

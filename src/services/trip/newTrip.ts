@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Trip, TripFigures, Vehicle, VehicleType } from '../../database/entities';
+import { EMPTY_TRACK, getTrackFigures } from './track';
+import type { Trip, Vehicle, VehicleType } from '../../database/entities';
 import { getLocalDate, shiftToLocalTime } from '../../utils/localDate';
 
 const ACTIVITY_BY_VEHICLE_TYPE = {
@@ -17,17 +18,6 @@ const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
 const NIGHT_START_HOUR = 22;
 
-export const EMPTY_FIGURES: TripFigures = {
-  distanceM: 0,
-  movingTimeS: 0,
-  durationS: 0,
-  maxSpeedKmh: 0,
-  avgSpeedKmh: 0,
-  hadObd: false,
-  fuelUsedL: null,
-  fuelDistanceM: 0,
-};
-
 export interface TripStart extends Pick<Trip, 'id' | 'startedAtMs' | 'utcOffsetMinutes'> {
   vehicle: Pick<Vehicle, 'id' | 'type'> | null;
 }
@@ -43,7 +33,7 @@ export function createNewTrip({ id, vehicle, startedAtMs, utcOffsetMinutes }: Tr
   const activity = ACTIVITY_BY_VEHICLE_TYPE[vehicle?.type ?? 'other'];
   const dayPeriod = getDayPeriod(shiftToLocalTime(startedAtMs, utcOffsetMinutes).getUTCHours());
   return {
-    ...EMPTY_FIGURES,
+    ...getTrackFigures(EMPTY_TRACK, 0),
     id,
     vehicleId: vehicle?.id ?? null,
     title: translate(`recording.defaultTitle.${activity}.${dayPeriod}`),
@@ -56,7 +46,6 @@ export function createNewTrip({ id, vehicle, startedAtMs, utcOffsetMinutes }: Tr
     state: 'recording',
     pauseReason: null,
     isAutoStarted: false,
-    pointCount: 0,
     routePreview: [],
   };
 }

@@ -1,8 +1,8 @@
+import type { Step } from './distanceMeter';
+import { addToRouteSample, EMPTY_ROUTE_SAMPLE, getRoutePreview, type RouteSample } from './routeSample';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../../constants/units';
 import type { EngineSample, Trip, TripFigures, TripPoint } from '../../database/entities';
 import { computeSpeedKmh, MAX_FIX_INTERVAL_MS } from '../gps/fixMath';
-import type { Step } from './distanceMeter';
-import { addToRouteSample, EMPTY_ROUTE_SAMPLE, getRoutePreview, type RouteSample } from './routeSample';
 
 export const NO_ENGINE_SAMPLE: EngineSample = {
   rpm: null,
