@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     borderWidth: 12,
     borderColor: SPEED_SIGN_COLORS.ring,
-    backgroundColor: applyOpacity(SPEED_SIGN_COLORS.ring, 0.6),
+    backgroundColor: applyOpacity(SPEED_SIGN_COLORS.ring, 0.45),
   },
 });

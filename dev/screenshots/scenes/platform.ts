@@ -6,6 +6,8 @@ import type { Scene } from '../scene';
 const LONG_VEHICLE_NAME = 'Mercedes-Benz Sprinter 519 CDI Long Roof';
 /** Longer than the interval at which permissions are read. */
 const PERMISSION_POLL_S = 5;
+const ACCELERATION_S = 20;
+const LONG_PRESS_MS = 1000;
 
 async function scrollToText(page: Page, text: string): Promise<void> {
   await page
@@ -19,7 +21,7 @@ export const PLATFORM_SCENES: Scene[] = [
     name: 'limiter',
     async run({ drive, page, press, skipOnboarding }, capture) {
       await skipOnboarding();
-      await drive(5, { fixedSpeedKmh: 87 });
+      await drive(ACCELERATION_S, { fixedSpeedKmh: 87 });
       await press('Limiter off');
       await press('Warn me over the limit', 'switch');
       await capture('on');
@@ -33,7 +35,7 @@ export const PLATFORM_SCENES: Scene[] = [
       await drive(PERMISSION_POLL_S);
       await capture('foreground-only');
       await press('Back');
-      await drive(5, { fixedSpeedKmh: 92 });
+      await drive(ACCELERATION_S, { fixedSpeedKmh: 92 });
       await page.evaluate(() => preview.services.limiter.updateConfig({ alertType: 'flash' }));
       // With the page's timers stopped, the flash stays lit.
       await page.clock.install();
@@ -46,17 +48,25 @@ export const PLATFORM_SCENES: Scene[] = [
     name: 'hud',
     async run({ drive, page, press, skipOnboarding }, capture) {
       await skipOnboarding();
-      await drive(5, { fixedSpeedKmh: 87 });
+      await drive(ACCELERATION_S, { fixedSpeedKmh: 87 });
       await press('HUD');
       await capture('hint');
       await page.getByText('Tap to flip').waitFor({ state: 'hidden' });
       await capture('mirrored');
+      await page.getByRole('button', { name: /^Head-up display/ }).click({ delay: LONG_PRESS_MS });
+      await press(/^Connect adapter/);
+      await press(/^OBDII/);
+      await drive(ACCELERATION_S);
+      await press('Back');
+      await press('HUD');
+      await page.getByText('Tap to flip').waitFor({ state: 'hidden' });
+      await capture('rpm');
       await press(/^Head-up display/);
       await page.evaluate(() => preview.services.limiter.updateConfig({ enabled: true }));
-      await drive(5, { fixedSpeedKmh: 128 });
+      await drive(ACCELERATION_S, { fixedSpeedKmh: 128 });
       await capture('over-limit');
       await page.evaluate(() => void preview.services.settingsStore.setState({ unit: 'kn' }));
-      await drive(10, { fixedSpeedKmh: 45 });
+      await drive(ACCELERATION_S, { fixedSpeedKmh: 45 });
       await capture('knots');
       await drive(10, { signal: 'weak' });
       await capture('weak-signal');

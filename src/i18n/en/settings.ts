@@ -10,10 +10,10 @@ export const settings = {
   recording: {
     title: 'Recording',
     autoStart: 'Start trips automatically',
-    autoStartHint: 'After 10 seconds of movement. Keeps GPS on, which uses battery.',
+    autoStartHint: 'After 10 seconds of movement. Keeps GPS on and uses battery.',
     foregroundOnly: {
-      title: 'Trips start only while the app is open',
-      message: 'To start them with the screen off, allow location in the background.',
+      title: 'Only while the app is open',
+      message: 'To start trips with the screen off, allow location in the background.',
     },
   },
   accuracy: {

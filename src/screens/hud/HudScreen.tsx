@@ -75,7 +75,7 @@ export function HudScreen({ navigation }: StackScreenProps<StackRoutes, 'Hud'>):
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: HUD_COLORS.background },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: HUD_COLORS.background },
   touchArea: { flex: 1 },
   mirrored: { transform: [{ scaleX: -1 }] },
   content: { flex: 1, gap: spacing.lg },

@@ -40,9 +40,12 @@ export function HudSpeed({ text, caption, exceededLimit }: HudSpeedProps): React
     color,
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT,
-    // The line's empty space above and below the digits takes no room.
+    // The text box is larger than the digits, so that they never wrap or clip. The margins take the excess back.
+    width: fontSize * (textWidth + 1),
+    height: fontSize * (LINE_HEIGHT + 1),
+    marginHorizontal: -fontSize / 2,
     marginTop: -fontSize * (ASCENT - DIGIT_HEIGHT),
-    marginBottom: -fontSize * (LINE_HEIGHT - ASCENT),
+    marginBottom: -fontSize * (LINE_HEIGHT + 1 - ASCENT),
   };
 
   return (
@@ -69,12 +72,12 @@ export function HudSpeed({ text, caption, exceededLimit }: HudSpeedProps): React
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
+  area: { flex: 1, pointerEvents: 'none' },
   // Positioned absolutely, so that the text's size has no effect on the measured area.
   readout: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   readoutRow: { flexDirection: 'row' },
   unmeasured: { opacity: 0 },
-  digits: { fontFamily: fonts.number, fontVariant: ['tabular-nums'], includeFontPadding: false },
+  digits: { fontFamily: fonts.number, textAlign: 'center', fontVariant: ['tabular-nums'], includeFontPadding: false },
   captionColumn: { flexDirection: 'column-reverse', alignItems: 'center', justifyContent: 'space-between' },
   captionRow: { flexDirection: 'row', alignItems: 'flex-end' },
   caption: { fontFamily: fonts.number, textAlign: 'center', includeFontPadding: false },

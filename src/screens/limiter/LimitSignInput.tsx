@@ -49,15 +49,16 @@ const styles = StyleSheet.create({
   input: {
     width: 132,
     height: 92,
+    marginBottom: 16,
     padding: 0,
     textAlign: 'center',
     fontFamily: fonts.number,
-    fontSize: 74,
+    fontSize: 70,
     color: SPEED_SIGN_COLORS.text,
     includeFontPadding: false,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   longInput: { fontSize: 52 },
-  unit: { position: 'absolute', bottom: 16, fontFamily: fonts.semiBold, fontSize: 14, color: SPEED_SIGN_COLORS.unit },
+  unit: { position: 'absolute', bottom: 20, fontFamily: fonts.semiBold, fontSize: 14, color: SPEED_SIGN_COLORS.unit },
 });

@@ -11,6 +11,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { spacing } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
 
 const APP_ICON_SIZE = 88;
 
@@ -45,12 +46,13 @@ const SECTIONS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   return (
     <Screen>
       <StackHeader title={t('settings.about.title')} />
       <ScreenScrollView>
         <View style={styles.identity}>
-          <Image aria-hidden source={appIcon} style={styles.icon} />
+          <Image aria-hidden source={appIcon} style={[styles.icon, { borderColor: colors.outline }]} />
           <AppText variant="title">{t('common.appName')}</AppText>
           <AppText variant="label" color="secondaryText">
             {t('settings.about.version', { version })}
@@ -81,6 +83,12 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  icon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE, marginBottom: spacing.sm, borderRadius: APP_ICON_SIZE * 0.225 },
+  icon: {
+    width: APP_ICON_SIZE,
+    height: APP_ICON_SIZE,
+    marginBottom: spacing.sm,
+    borderWidth: 1,
+    borderRadius: APP_ICON_SIZE * 0.225,
+  },
   tagline: { maxWidth: 300, marginTop: spacing.xs, textAlign: 'center' },
 });

@@ -85,6 +85,7 @@ export function VehicleFormScreen({ navigation, route }: StackScreenProps<StackR
                 ? t('vehicles.odometer.editHint', { odometer: joinQuantity(odometer) })
                 : t('vehicles.odometer.addHint')
             }
+            placeholder={vehicle && odometer.value}
             suffix={odometer.unit}
             inputMode="decimal"
             returnKeyType="done"
