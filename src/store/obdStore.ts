@@ -1,9 +1,9 @@
 import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import type { Store } from './store';
 import type { AdapterAddress } from '../database/adapterRepository';
 import type { EngineSample } from '../database/entities';
-import type { Store } from './store';
 
 export type ObdStatus = 'disconnected' | 'connecting' | 'initialising' | 'live' | 'error';
 

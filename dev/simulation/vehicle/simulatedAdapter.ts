@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createElm327, type PidData } from './elm327';
+import { createEngineModel } from './engineModel';
+import { createMemoryLink, type MemoryLink } from './memoryLink';
 import type { TimeSource } from '../../../src/services/clock/clock';
 import type { ObdDependencies } from '../../../src/services/obd/obdService';
 import { createTransport, type ObdTransport } from '../../../src/services/obd/transport/obdTransport';
 import { createFakeBluetoothSource, type FakeBluetoothSource } from '../../standins/fakeBluetoothSource';
-import { createElm327, type PidData } from './elm327';
-import { createEngineModel } from './engineModel';
-import { createMemoryLink } from './memoryLink';
 
 export const REPLY_LATENCY_MS = 80;
 
@@ -15,9 +15,9 @@ const DIESEL_OVERRIDES: PidData = { '51': '04', '5E': null };
 
 export interface SimulatedAdapterState {
   isIgnitionOn: boolean;
-  /** The link stays open, but no reply arrives. */
-  isSilent: boolean;
-  /** Takes effect at the next connection, like `acceptsMultiPid`. */
+  /** `silent`: the link stays open, but no reply arrives. `unplugged`: the link closes and cannot be opened. */
+  condition: 'working' | 'silent' | 'unplugged';
+  /** A change, like one of `acceptsMultiPid`, closes the link: the session reads both once per connection. */
   isDiesel: boolean;
   acceptsMultiPid: boolean;
 }
@@ -31,11 +31,12 @@ export interface SimulatedAdapter {
 export function createSimulatedAdapter(timeSource: TimeSource, getSpeedKmh: () => number): SimulatedAdapter {
   const store = createStore<SimulatedAdapterState>(() => ({
     isIgnitionOn: true,
-    isSilent: false,
+    condition: 'working',
     isDiesel: false,
     acceptsMultiPid: true,
   }));
   const advanceEngine = createEngineModel();
+  let currentLink: MemoryLink | undefined;
 
   function createSimulatedTransport(): ObdTransport {
     const { isDiesel, acceptsMultiPid } = store.getState();
@@ -46,12 +47,23 @@ export function createSimulatedAdapter(timeSource: TimeSource, getSpeedKmh: () =
         return { ...advanceEngine(timeSource.getMonotonicTimeMs(), getSpeedKmh()), ...(isDiesel && DIESEL_OVERRIDES) };
       },
     });
-    return createTransport(
-      createMemoryLink(timeSource, (command) =>
-        store.getState().isSilent ? [] : [{ text: answerCommand(command), delayMs: REPLY_LATENCY_MS }],
-      ),
+    const link = createMemoryLink(timeSource, (command) =>
+      store.getState().condition === 'silent' ? [] : [{ text: answerCommand(command), delayMs: REPLY_LATENCY_MS }],
     );
+    currentLink = link;
+    return createTransport({
+      ...link,
+      async open(listener) {
+        if (store.getState().condition === 'unplugged') throw new Error('The simulated adapter is unplugged.');
+        await link.open(listener);
+      },
+    });
   }
+
+  store.subscribe((state, previous) => {
+    const isReplaced = state.isDiesel !== previous.isDiesel || state.acceptsMultiPid !== previous.acceptsMultiPid;
+    if (state.condition === 'unplugged' || isReplaced) currentLink?.dropLink();
+  });
 
   return { store, dependencies: { bluetooth: createFakeBluetoothSource(), createTransport: createSimulatedTransport } };
 }

@@ -1,11 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { EngineSample } from '../../../database/entities';
-import { DIRECT_READINGS, type FuelSource, type ObdStore, type ReadingName } from '../../../store/obdStore';
-import { createEmitter, type Unsubscribe } from '../../../utils/emitter';
-import type { CancelTimer } from '../../clock/clock';
-import type { ServiceContext } from '../../serviceContext';
-import { PID_NAMES, type PidName, type PidValues } from '../protocol/pids';
 import {
   computeFuelRateLph,
   FUEL_SOURCE_INPUTS,
@@ -13,6 +7,12 @@ import {
   type EngineSettings,
   type VehicleCapabilities,
 } from './fuelRate';
+import type { EngineSample } from '../../../database/entities';
+import { DIRECT_READINGS, type FuelSource, type ObdStore, type ReadingName } from '../../../store/obdStore';
+import { createEmitter, type Unsubscribe } from '../../../utils/emitter';
+import type { CancelTimer } from '../../clock/clock';
+import type { ServiceContext } from '../../serviceContext';
+import { PID_NAMES, type PidName, type PidValues } from '../protocol/pids';
 
 const READING_LIFETIME_MS = 5000;
 /** Toward a standstill, consumption per distance grows without bound. */

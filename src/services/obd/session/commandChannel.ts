@@ -1,8 +1,8 @@
+import { AdapterResetError, ObdError } from './obdError';
 import type { CancelTimer, Clock } from '../../clock/clock';
 import { isResetLine, normalizeLine, parseReply, RESET_COMMAND, type Reply } from '../protocol/parseReply';
 import { PROGRESS_MARKERS, PROMPT } from '../transport/lineSplitter';
 import type { ObdTransport } from '../transport/obdTransport';
-import { AdapterResetError, ObdError } from './obdError';
 
 const REPLY_TIMEOUT_MS = 2000;
 export const PROTOCOL_SEARCH_TIMEOUT_MS = 30_000;
@@ -13,7 +13,7 @@ const RESPONSE_PENDING = '7F0178';
 const MAX_REQUEST_DURATION_MS = 60_000;
 const MAX_CONSECUTIVE_TIMEOUT_COUNT = 3;
 /** Eight ECUs that each send a length line and three frames, with a margin. Older lines are dropped. */
-export const MAX_REPLY_LINE_COUNT = 48;
+const MAX_REPLY_LINE_COUNT = 48;
 
 export type RequestResult = Reply | { outcome: 'timeout' };
 

@@ -1,12 +1,12 @@
-import type { Clock } from '../../clock/clock';
-import type { VehicleCapabilities } from '../engine/fuelRate';
-import { BITMAP_PIDS, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
 import type { CommandChannel, RequestResult } from './commandChannel';
 import { discoverVehicle, requestPids, type VehicleDescription } from './discoverVehicle';
 import { initializeAdapter } from './initializeAdapter';
 import { AdapterResetError, ObdError } from './obdError';
 import { createPollSchedule } from './pollSchedule';
 import { createRequestPacer } from './requestPacer';
+import type { Clock } from '../../clock/clock';
+import type { VehicleCapabilities } from '../engine/fuelRate';
+import { BITMAP_PIDS, createPidCommand, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
 
 /** About two seconds of requests, which outlasts the ECU's silence while the engine cranks. */
 const MAX_RESYNCHRONIZATION_ATTEMPT_COUNT = 8;
@@ -66,27 +66,29 @@ async function pollVehicle(options: SessionOptions, vehicle: VehicleDescription,
     };
   }
 
-  for (;;) {
-    await waitUntilDue();
-    const polledNames = selectPolledNames(getCapabilities());
-    if (polledNames.length === 0) throw new ObdError('noVehicle', 'The vehicle answers none of the polled PIDs.');
-    const names = schedule.selectRequest(polledNames, clock.getMonotonicTimeMs());
-
-    // The flag stays set only when the probe, or the resynchronization after it, throws.
-    const isProbe = names.length > 1 && schedule.getMultiPidSupport() === 'untested';
-    if (isProbe) quirks.failsOnMultiPid = true;
-
-    const result = await requestPids(
-      channel,
-      names.map((name) => PIDS[name].pid),
-    );
+  async function pollPids(names: PidName[], isProbe: boolean): Promise<void> {
+    const pids = names.map((name) => PIDS[name].pid);
+    // A bus error in reply to the probe may be the clone's own fault. The resynchronization tells the two apart.
+    const result = await (isProbe ? channel.request(createPidCommand(pids)) : requestPids(channel, pids));
     const refusedNames = schedule.recordResult(names, result, clock.getMonotonicTimeMs());
     if (result.outcome === 'values') onValues();
     const values = result.outcome === 'values' ? result.values : {};
     onEvent({ type: 'reply', values, refusedNames, capabilities: getCapabilities() });
     if (needsResynchronization(result)) await resynchronize(channel, waitUntilDue);
+  }
 
-    if (isProbe) quirks.failsOnMultiPid = false;
+  for (;;) {
+    await waitUntilDue();
+    const polledNames = selectPolledNames(getCapabilities());
+    if (polledNames.length === 0) throw new ObdError('noVehicle', 'The vehicle answers none of the polled PIDs.');
+    const names = schedule.selectRequest(polledNames, clock.getMonotonicTimeMs());
+    const isProbe = names.length > 1 && schedule.getMultiPidSupport() === 'untested';
+    try {
+      await pollPids(names, isProbe);
+    } catch (error) {
+      if (isProbe && !(error instanceof ObdError && error.failure === 'noVehicle')) quirks.failsOnMultiPid = true;
+      throw error;
+    }
   }
 }
 
