@@ -71,7 +71,7 @@ export const HISTORY_SCENES: Scene[] = [
       await press('Show all trips');
       await press('Remove the purpose filter');
 
-      await press(/^Morning drive, 08:12/);
+      await press(/^Morning drive, 0?8:12/);
       await capture('detail');
       await press('Compare', 'switch');
       await capture('detail-compare');

@@ -50,9 +50,9 @@ function TripMenu({ trip }: { trip: Trip }): ReactElement {
     navigation.navigate('TripEdit', { tripId: trip.id });
   }
 
-  async function requestDeletion(): Promise<void> {
+  function requestDeletion(): void {
     setIsOpen(false);
-    await confirmDeletion(trip);
+    void confirmDeletion(trip);
   }
 
   return (

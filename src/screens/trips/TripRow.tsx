@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -16,9 +15,9 @@ import { PRESSED_OPACITY, radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
 import { PURPOSE_ICONS } from './purposeIcons';
+import { SwipeToDelete } from './SwipeToDelete';
 import { useVehicleName } from './useVehicleName';
 
-const DELETE_ACTION_WIDTH = 104;
 const BADGE_SIZE = 15;
 
 interface TripRowProps {
@@ -34,35 +33,23 @@ export const TripRow = memo(function TripRow({ trip, isFirst, isLast, confirmDel
   const formatter = useFormatter();
   const navigation = useNavigation();
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
 
   const subtitle = `${formatter.formatTime(trip.startedAtMs, trip.utcOffsetMinutes)} · ${useVehicleName(trip.vehicleId)}`;
   const distance = formatTripDistance(formatter, trip.distanceM);
   const duration = formatter.formatDuration(trip.durationS);
   const badgeLabels = [trip.purpose && t(`trips.purposes.${trip.purpose}`), trip.hadObd && t('trips.withAdapter')];
 
-  async function requestDeletion(): Promise<void> {
-    await confirmDeletion(trip);
-    swipeable.current?.close();
-  }
-
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={renderDeleteAction}
-        onSwipeableWillOpen={requestDeletion}
-        childrenContainerStyle={styles.cover}
-      >
-        {/* Unlike React Native's Pressable, this one is cancelled by the swipe on every platform. */}
+      <SwipeToDelete testID={`swipe-${trip.id}`} confirmDeletion={() => confirmDeletion(trip)}>
+        {/* The swipe cancels this Pressable on every platform. Its native view does not accept the aria-* props. */}
         <Pressable
-          role="button"
-          aria-label={[trip.title, subtitle, joinQuantity(distance), duration, ...badgeLabels]
+          accessibilityRole="button"
+          accessibilityLabel={[trip.title, subtitle, joinQuantity(distance), duration, ...badgeLabels]
             .filter(Boolean)
             .join(', ')}
           accessibilityActions={[{ name: 'delete', label: t('trips.delete.action') }]}
-          onAccessibilityAction={requestDeletion}
+          onAccessibilityAction={() => void confirmDeletion(trip)}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
         >
@@ -86,43 +73,19 @@ export const TripRow = memo(function TripRow({ trip, isFirst, isLast, confirmDel
             </AppText>
           </View>
         </Pressable>
-      </Swipeable>
+      </SwipeToDelete>
     </View>
   );
 });
-
-function renderDeleteAction(): ReactElement {
-  return <DeleteAction />;
-}
-
-/** Revealing it opens the confirmation, so it is not a control itself. */
-function DeleteAction(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden style={useStyles().deleteAction}>
-      <Icon name="delete-outline" color="onPrimary" size={24} />
-      <AppText variant="labelStrong" color="onPrimary">
-        {t('common.delete')}
-      </AppText>
-    </View>
-  );
-}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderColor: colors.outline, borderWidth: 1, borderTopWidth: 0 },
   firstFrame: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastFrame: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  cover: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: spacing.lg },
   pressedRow: { opacity: PRESSED_OPACITY },
   description: { flex: 1, gap: 2 },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitle: { flexShrink: 1 },
   figures: { alignItems: 'flex-end' },
-  deleteAction: {
-    width: DELETE_ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.error,
-  },
 }));

@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
+import { openTrip } from '../../../../test/helpers/historyScreens';
+import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
+
+async function openForm(dependencies = createNodeDependencies()) {
+  const app = await renderApp({ dependencies, prepare: insertFinishedTrip });
+  await openTrip('Morning drive');
+  await press(/^Purpose and note/);
+  return app;
+}
+
+const typeText = (label: string, text: string) =>
+  runInApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+test('a new title is trimmed and appears in the log', async () => {
+  await openForm();
+
+  await typeText('Title', "  Mum's birthday ");
+  await press('Save');
+  await press('Back');
+
+  expect(screen.getByRole('button', { name: /^Mum's birthday, 07:00/ })).toBeOnTheScreen();
+});
+
+test('the purpose and note appear in Trip detail', async () => {
+  await openForm();
+
+  await press('Business', 'radio');
+  await typeText('Note', 'Client visit');
+  await press('Save');
+
+  expect(screen.getByRole('button', { name: 'Business, Client visit' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Title', '   ', 'Give the trip a title.'],
+  ['Title', 'a'.repeat(81), 'Use at most 80 characters.'],
+  ['Note', 'a'.repeat(501), 'Use at most 500 characters.'],
+])('an invalid %s is refused (case %#)', async (label, text, message) => {
+  await openForm();
+
+  await typeText(label, text);
+  await press('Save');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('leaving with unsaved text asks first', async () => {
+  await openForm();
+  await typeText('Note', 'Draft');
+
+  await press('Back');
+  await press('Keep editing');
+
+  expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
+});
+
+test('a failed save is reported and keeps the text', async () => {
+  const { services } = await openForm({ ...createNodeDependencies(), reportError: jest.fn() });
+  await typeText('Note', 'Draft');
+  await services.database.write((transaction) =>
+    transaction.execute("CREATE TRIGGER diskFull BEFORE UPDATE ON trips BEGIN SELECT RAISE(FAIL, 'disk full'); END"),
+  );
+
+  await press('Save');
+
+  expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
+});
