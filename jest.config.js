@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
+const transform = { ...expoPreset.transform, '\\.mjs$': 'babel-jest' };
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -19,13 +21,14 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/e2e/', '<rootDir>/src/device/'],
-      transform: expoPreset.transform,
+      transform,
       transformIgnorePatterns,
       setupFilesAfterEnv: ['<rootDir>/test/helpers/failOnConsole.ts'],
     },
     {
       displayName: 'native',
       preset: 'jest-expo',
+      transform,
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
       transformIgnorePatterns,

@@ -1,4 +1,7 @@
+import type { Coordinate } from '../utils/geo';
 import type { LocalDate } from '../utils/localDate';
+
+export type { Coordinate };
 
 export const VEHICLE_TYPES = ['car', 'truck', 'motorcycle', 'boat', 'bicycle', 'other'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
@@ -69,11 +72,6 @@ export interface TripFigures {
   fuelUsedL: number | null;
   /** The distance covered while the fuel rate was known: the denominator of the trip's consumption. */
   fuelDistanceM: number;
-}
-
-export interface Coordinate {
-  lat: number;
-  lon: number;
 }
 
 export interface Trip extends TripFigures {

@@ -84,11 +84,12 @@ export function createServices(dependencies: Dependencies): Services {
   async function runStartup(): Promise<void> {
     startupStore.setState({ status: 'loading' }, true);
     try {
-      await context.settingsStore.persist.rehydrate();
+      await context.settingsStore.loadSettings();
       await context.database.open();
       for (const service of Object.values(domainServices)) await service.start();
       startupStore.setState({ status: 'ready' }, true);
     } catch (error) {
+      reportError(error);
       startup = null;
       startupStore.setState({ status: 'failed', error }, true);
     }

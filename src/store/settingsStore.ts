@@ -17,12 +17,16 @@ export interface Settings extends UnitSettings {
 }
 
 export type SettingsStorage = StateStorage;
-export type SettingsStore = Store<Settings> & { persist: { rehydrate: () => Promise<void> | void } };
+
+export type SettingsStore = Store<Settings> & {
+  /** Rejects when the storage cannot be read: saving the defaults would then overwrite the user's settings. */
+  loadSettings: () => Promise<void>;
+};
 
 const STORAGE_KEY = 'waymeter.settings';
 const STORAGE_VERSION = 1;
 
-/** Every `setState` is saved. The stored settings are loaded by `persist.rehydrate()`. */
+/** Every `setState` is saved. */
 export function createSettingsStore(storage: SettingsStorage, locale: Locale): SettingsStore {
   const defaultSettings: Settings = {
     ...getDefaultUnits(locale),
@@ -33,14 +37,26 @@ export function createSettingsStore(storage: SettingsStorage, locale: Locale): S
     isHudMirrored: true,
     showsHudRpm: true,
   };
-  return createStore<Settings>()(
+  let loadError: unknown;
+  const store = createStore<Settings>()(
     subscribeWithSelector(
       persist(() => defaultSettings, {
         name: STORAGE_KEY,
         version: STORAGE_VERSION,
         storage: createJSONStorage(() => storage),
         skipHydration: true,
+        onRehydrateStorage: () => (_settings, error) => {
+          loadError = error;
+        },
       }),
     ),
   );
+
+  async function loadSettings(): Promise<void> {
+    await store.persist.rehydrate();
+    // Text that is not JSON never becomes readable, so the defaults replace it.
+    if (loadError && !(loadError instanceof SyntaxError)) throw loadError;
+  }
+
+  return { ...store, loadSettings };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import { createNodeDependencies } from '../../dev/node/createNodeDependencies';
 import { DEFAULT_VEHICLE } from '../../dev/node/defaultVehicle';
@@ -44,6 +45,7 @@ interface RenderAppOptions {
   isOnboarded?: boolean;
   /** Runs on the started services before the first render, for example to insert trips. */
   prepare?: (services: Services) => unknown;
+  wrapper?: ComponentType<PropsWithChildren>;
 }
 
 /** Renders the whole app on the real services and real SQLite. */
@@ -54,7 +56,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await services.start();
   if (isOnboarded && !services.liveStore.getState().activeVehicle) await services.vehicles.addVehicle(DEFAULT_VEHICLE);
   await options.prepare?.(services);
-  render(<App services={services} map={map} />);
+  render(<App services={services} map={map} />, { wrapper: options.wrapper });
   await settleScreen();
 
   const driver = createDriver(dependencies);
