@@ -5,6 +5,7 @@ import type { SqlConnection } from '../src/database/sqlConnection';
 import { getDeviceLocale } from '../src/device/locale';
 import { openSqliteConnection } from '../src/device/sqliteConnection';
 import { createServices, type Dependencies, type Services } from '../src/services/createServices';
+import type { SampleTripPlan } from './simulation/sampleTripPlans';
 import { addSampleTrips } from './simulation/sampleTrips';
 import { createSimulation, type Simulation } from './simulation/simulation';
 import { createSimulatedAdapter } from './simulation/vehicle/simulatedAdapter';
@@ -25,7 +26,7 @@ export interface Preview {
     permissionSource: ReturnType<typeof createFakePermissionSource>;
     export: ReturnType<typeof createBrowserExportDependencies>;
   };
-  addSampleTrips: () => Promise<void>;
+  addSampleTrips: (plans?: SampleTripPlan[]) => Promise<void>;
 }
 
 declare global {
@@ -63,5 +64,5 @@ export function createPreview(): Preview {
     export: createBrowserExportDependencies(),
   };
   const services = createServices(dependencies);
-  return { services, simulation, adapter, dependencies, addSampleTrips: () => addSampleTrips(services) };
+  return { services, simulation, adapter, dependencies, addSampleTrips: (plans) => addSampleTrips(services, plans) };
 }

@@ -8,7 +8,9 @@ import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
 /** Beyond this system font scale, two-line rows and tiles no longer fit a phone's width. */
 const MAX_FONT_SCALE = 1.6;
 
-export type TextVariant = keyof ReturnType<typeof useStyles>;
+export const NUMBER_SIZES = { numberHero: 60, numberLarge: 26, numberMedium: 21, numberSmall: 16 } as const;
+
+type TextVariant = keyof ReturnType<typeof useStyles>;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -45,8 +47,8 @@ const useStyles = createThemedStyles((theme) => ({
   control: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   labelStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-  numberHero: getNumberStyle(theme, 60),
-  numberLarge: getNumberStyle(theme, 26),
-  numberMedium: getNumberStyle(theme, 21),
-  numberSmall: getNumberStyle(theme, 16),
+  numberHero: getNumberStyle(theme, NUMBER_SIZES.numberHero),
+  numberLarge: getNumberStyle(theme, NUMBER_SIZES.numberLarge),
+  numberMedium: getNumberStyle(theme, NUMBER_SIZES.numberMedium),
+  numberSmall: getNumberStyle(theme, NUMBER_SIZES.numberSmall),
 }));

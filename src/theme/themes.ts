@@ -70,7 +70,7 @@ export const THEMES: Record<ThemeName, AppTheme> = {
       outline: '#DAD5C9',
       text: '#1C1A16',
       secondaryText: '#635D51',
-      primary: '#B84E17',
+      primary: '#B74D16',
       onPrimary: '#FFFFFF',
       secondary: '#0B776C',
       tertiary: '#6D4AD1',

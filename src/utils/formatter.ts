@@ -134,8 +134,8 @@ export function createFormatter(locale: Locale, units: UnitSettings, translate: 
   };
 }
 
-function getTimeOptions({ uses24HourClock }: Locale): Intl.DateTimeFormatOptions {
-  if (uses24HourClock === null) return { hour: 'numeric', minute: '2-digit' };
-  if (uses24HourClock) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-  return { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+function getTimeOptions({ languageTag, uses24HourClock }: Locale): Intl.DateTimeFormatOptions {
+  const is24Hour =
+    uses24HourClock ?? !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+  return { hour: is24Hour ? '2-digit' : 'numeric', minute: '2-digit', hourCycle: is24Hour ? 'h23' : 'h12' };
 }

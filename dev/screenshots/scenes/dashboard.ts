@@ -110,7 +110,6 @@ export const DASHBOARD_SCENES: Scene[] = [
       await press('Allow in background');
       await capture('background-explanation');
       await press('Allow in background');
-      await press('Dismiss');
       await drive(10, { storage: 'writesFail' });
       await capture('write-failure');
       await drive(0, { storage: 'openFails' });

@@ -63,7 +63,7 @@ export function ArcDial({
         )}
       </Svg>
       <GaugePointer size={size} animatedFraction={animatedFraction}>
-        <Path d={POINTER_PATH} fill={colors.text} />
+        {fraction > 0 && <Path d={POINTER_PATH} fill={colors.text} />}
       </GaugePointer>
     </>
   );
@@ -78,7 +78,7 @@ function SpeedArc({ animatedFraction, color, width }: SpeedArcProps): ReactEleme
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: ARC_LENGTH * (1 - animatedFraction.get()),
     // An empty dash would still draw its round caps.
-    strokeOpacity: animatedFraction.get() > 0 ? 1 : 0,
+    opacity: animatedFraction.get() > 0 ? 1 : 0,
   }));
   return (
     <AnimatedPath

@@ -42,7 +42,7 @@ export const dashboard = {
   },
   stopFirst: { title: 'Stop the trip first?' },
   foregroundOnly: {
-    title: 'Recording only while Waymeter is open',
+    title: 'Keep Waymeter open to record',
     message: 'Nothing is recorded while the phone is locked or another app is in front.',
     allow: 'Allow in background',
   },

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.sm,
     paddingTop: spacing.xs,
-    paddingBottom: TAB_BUTTON_OVERHANG + spacing.xs,
+    paddingBottom: TAB_BUTTON_OVERHANG + spacing.sm,
   },
   header: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   pills: { flexShrink: 1, flexDirection: 'row', gap: spacing.sm },

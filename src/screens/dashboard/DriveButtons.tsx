@@ -51,7 +51,7 @@ export function DriveButtons(): ReactElement {
         style={[styles.button, isOverLimit && styles.overLimitButton]}
       >
         {limitText === null ? (
-          <Icon name="car-speed-limiter" color="secondaryText" />
+          <Icon name="car-cruise-control" color="secondaryText" />
         ) : (
           <SpeedLimitSign size={32}>{limitText}</SpeedLimitSign>
         )}
@@ -79,7 +79,7 @@ export function CompactDriveButtons(): ReactElement {
     <View style={styles.row}>
       {limitText === null ? (
         <IconButton
-          icon="car-speed-limiter"
+          icon="car-cruise-control"
           color="secondaryText"
           label={label}
           onPress={openLimiter}

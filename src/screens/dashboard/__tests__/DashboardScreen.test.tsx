@@ -128,7 +128,7 @@ describe('without background permission', () => {
   it('warns at Start', async () => {
     await renderForegroundOnlyTrip();
 
-    expect(screen.getByText('Recording only while Waymeter is open')).toBeOnTheScreen();
+    expect(screen.getByText('Keep Waymeter open to record')).toBeOnTheScreen();
   });
 
   it('warns on return', async () => {
@@ -145,7 +145,7 @@ describe('without background permission', () => {
     await press('Allow in background');
     await press('Allow in background');
 
-    expect(screen.queryByText('Recording only while Waymeter is open')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Keep Waymeter open to record')).not.toBeOnTheScreen();
   });
 });
 

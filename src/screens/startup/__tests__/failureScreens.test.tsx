@@ -8,6 +8,7 @@ it('offers Retry when the database does not open, and continues once it does', a
   dependencies.openConnection = jest
     .fn(dependencies.openConnection)
     .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+  dependencies.reportError = jest.fn();
   await renderApp({ dependencies, isOnboarded: false });
   expect(screen.getByText('Couldn’t open your trip log')).toBeOnTheScreen();
 
