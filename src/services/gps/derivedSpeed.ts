@@ -12,8 +12,12 @@ const MIN_STEP_MS = 900;
 const MIN_DISPLACEMENT_PER_ACCURACY = 1.5;
 const MIN_STRAIGHTNESS = 0.6;
 
-/** How far the speed over two steps may exceed the slower of them. One displaced position lengthens only one. */
+/** How far the speed may exceed the slower of the last two steps. One displaced position lengthens only one. */
 const MAX_STEP_SPEED_RATIO = 1.15;
+
+/** The speed is limited to that over a baseline long enough for the accuracy, so that a position correction is no spike. */
+const BASELINE_PER_ACCURACY = 6;
+const MAX_BASELINE_DURATION_MS = 5000;
 
 /** Returns `history` with `position` appended and expired positions removed. */
 export function appendToHistory(history: TimedPosition[], position: TimedPosition): TimedPosition[] {
@@ -41,6 +45,17 @@ function isClearlyAdvancing(history: TimedPosition[], newest: TimedPosition): bo
   return false;
 }
 
+function computeBaselineSpeedKmh(history: TimedPosition[], newest: TimedPosition): number {
+  const minBaselineM = BASELINE_PER_ACCURACY * getAccuracyM(newest);
+  let speedKmh = Infinity;
+  for (const position of history.slice(0, -2).reverse()) {
+    speedKmh = computeImpliedSpeedKmh(position, newest);
+    const isLongEnough = newest.timeMs - position.timeMs >= MAX_BASELINE_DURATION_MS;
+    if (isLongEnough || computeDistanceM(position, newest) >= minBaselineM) break;
+  }
+  return speedKmh;
+}
+
 /**
  * Returns the speed at the newest position of `history`, from positions alone. It takes two steps that agree, so that
  * one noisy position creates no speed; null means that there are too few.
@@ -55,5 +70,5 @@ export function deriveSpeedKmh(history: TimedPosition[]): number | null {
   // The speed can really change over a long step, and noise matters little there.
   if (isSignalGap(middle, newest) && earlierSpeedKmh >= MIN_MOVING_SPEED_KMH) return laterSpeedKmh;
   const maxSpeedKmh = MAX_STEP_SPEED_RATIO * Math.min(earlierSpeedKmh, laterSpeedKmh);
-  return Math.min(computeImpliedSpeedKmh(oldest, newest), maxSpeedKmh);
+  return Math.min(computeBaselineSpeedKmh(history, newest), maxSpeedKmh);
 }

@@ -29,46 +29,56 @@ function selectBackgroundAction({ isAppVisible, permissions }: LiveState, isNeed
   return isAppVisible && permissions.isLocationEnabled ? 'start' : 'keep';
 }
 
-/** Returns a function that runs an action unless it was also the last one to succeed. */
+/** Returns a function that runs an action when it differs from the last one, and retries a failed one after a while. */
 function createActionRunner(
+  { clock, reportError }: ServiceContext,
   actions: Record<'start' | 'stop', () => Promise<void>>,
+  requestRetry: () => void,
 ): (action: UpdatesAction) => Promise<void> {
   let lastAction: UpdatesAction | null = null;
+  let cancelRetry: CancelTimer | undefined;
+
+  function retry(): void {
+    lastAction = null;
+    requestRetry();
+  }
+
   return async (action) => {
     if (action === lastAction) return;
-    lastAction = null;
-    if (action !== 'keep') await actions[action]();
     lastAction = action;
+    cancelRetry?.();
+    try {
+      if (action !== 'keep') await actions[action]();
+    } catch (error) {
+      reportError(error);
+      cancelRetry = clock.setTimer(retry, RETRY_INTERVAL_MS);
+    }
   };
 }
 
 export function createLocationUpdates(
-  { clock, liveStore, reportError }: ServiceContext,
+  context: ServiceContext,
   source: LocationSource,
   needsBackgroundUpdates: () => boolean,
 ): LocationUpdates {
+  const { liveStore } = context;
   const mutex = new Mutex();
-  const runForegroundAction = createActionRunner({
-    start: () => source.startForegroundUpdates(),
-    stop: () => source.stopForegroundUpdates(),
-  });
-  const runBackgroundAction = createActionRunner({
-    start: () => source.startBackgroundUpdates(),
-    stop: () => source.stopBackgroundUpdates(),
-  });
-  let cancelRetry: CancelTimer | undefined;
-
-  function scheduleRetry(error: unknown): void {
-    reportError(error);
-    cancelRetry?.();
-    cancelRetry = clock.setTimer(() => void synchronize(), RETRY_INTERVAL_MS);
-  }
+  const requestRetry = (): void => void synchronize();
+  const runForegroundAction = createActionRunner(
+    context,
+    { start: () => source.startForegroundUpdates(), stop: () => source.stopForegroundUpdates() },
+    requestRetry,
+  );
+  const runBackgroundAction = createActionRunner(
+    context,
+    { start: () => source.startBackgroundUpdates(), stop: () => source.stopBackgroundUpdates() },
+    requestRetry,
+  );
 
   function synchronize(): Promise<void> {
     return mutex.runExclusive(async () => {
-      const backgroundAction = selectBackgroundAction(liveStore.getState(), needsBackgroundUpdates());
-      await runBackgroundAction(backgroundAction).catch(scheduleRetry);
-      await runForegroundAction(selectForegroundAction(liveStore.getState())).catch(scheduleRetry);
+      await runBackgroundAction(selectBackgroundAction(liveStore.getState(), needsBackgroundUpdates()));
+      await runForegroundAction(selectForegroundAction(liveStore.getState()));
     });
   }
 

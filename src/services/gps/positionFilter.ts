@@ -51,6 +51,11 @@ export function createPositionFilter(): PositionFilter {
     return fixes;
   }
 
+  /** `newest` has confirmed the earlier candidates, but can be an outlier itself. */
+  function acceptCandidatesBefore(newest: LocationFix): LocationFix[] {
+    return [...acceptFixes(candidates.slice(0, -1)), ...addFix(newest)];
+  }
+
   function isExpected(origin: LocationFix, fix: LocationFix): boolean {
     // A timestamp far in the future needs confirmation too: accepting it would make every later fix out of order.
     return fix.timeMs - origin.timeMs <= MAX_PREDICTION_MS && isReachable(origin, fix, lastSpeedKmh);
@@ -59,8 +64,8 @@ export function createPositionFilter(): PositionFilter {
   function continuesCandidates(fix: LocationFix): boolean {
     const newest = candidates.at(-1);
     if (!newest) return true;
-    const hasReturned =
-      lastFix && computeDistanceM(lastFix, fix) < MAX_RETURN_RATIO * computeDistanceM(lastFix, newest);
+    const origin = lastFix ?? candidates[0] ?? newest;
+    const hasReturned = computeDistanceM(origin, fix) < MAX_RETURN_RATIO * computeDistanceM(origin, newest);
     return !hasReturned && fix.timeMs > newest.timeMs && isReachable(newest, fix, MAX_VEHICLE_SPEED_KMH);
   }
 
@@ -74,7 +79,8 @@ export function createPositionFilter(): PositionFilter {
       return isConfirmed ? acceptFixes(candidates) : [];
     }
     const isCached = firstIntervalMs > CACHED_FIX_INTERVAL_RATIO * (third.timeMs - second.timeMs);
-    if (!isCached && isReachable(first, second, computeImpliedSpeedKmh(second, third))) return acceptFixes(candidates);
+    if (!isCached && isReachable(first, second, computeImpliedSpeedKmh(second, third)))
+      return acceptCandidatesBefore(third);
     candidates.shift();
     return confirmFirstFix();
   }
@@ -85,18 +91,20 @@ export function createPositionFilter(): PositionFilter {
     const isExplainedBySpeed = isReachable(origin, first, computeImpliedSpeedKmh(first, second));
     const hasPersisted =
       candidates.length >= JUMP_CONFIRMATION_COUNT && newest.timeMs - first.timeMs >= JUMP_CONFIRMATION_MS;
-    return isExplainedBySpeed || hasPersisted ? acceptFixes(candidates) : [];
+    return isExplainedBySpeed || hasPersisted ? acceptCandidatesBefore(newest) : [];
+  }
+
+  function addFix(fix: LocationFix): LocationFix[] {
+    if (lastFix && fix.timeMs <= lastFix.timeMs) return [];
+    if (candidates.some((candidate) => candidate.timeMs === fix.timeMs)) return [];
+    if (lastFix && isExpected(lastFix, fix)) return acceptFixes([fix]);
+    if (!continuesCandidates(fix)) candidates = [];
+    candidates.push(fix);
+    return lastFix ? confirmJump(lastFix, fix) : confirmFirstFix();
   }
 
   return {
-    addFix(fix) {
-      if (lastFix && fix.timeMs <= lastFix.timeMs) return [];
-      if (candidates.some((candidate) => candidate.timeMs === fix.timeMs)) return [];
-      if (lastFix && isExpected(lastFix, fix)) return acceptFixes([fix]);
-      if (!continuesCandidates(fix)) candidates = [];
-      candidates.push(fix);
-      return lastFix ? confirmJump(lastFix, fix) : confirmFirstFix();
-    },
+    addFix,
     flush() {
       const [first] = candidates;
       if (!first) return [];

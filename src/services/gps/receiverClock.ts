@@ -4,10 +4,10 @@ import { MS_PER_MINUTE } from '../../constants/units';
 /** The newest fix of a location event is normally this close to its arrival. */
 const MAX_LATENCY_MS = 2000;
 
-/** No event is delivered this late, so a larger difference is a difference between the clocks. */
+/** No event is delivered this late, so at first a larger difference is taken as the offset at once. */
 const MAX_DELIVERY_DELAY_MS = 10 * MS_PER_MINUTE;
 
-/** A smaller difference is adopted once it has stayed the same for a while; a backlog of events catches up instead. */
+/** Any other difference is adopted once it has stayed the same for a while; a backlog of events catches up instead. */
 const OFFSET_CONFIRMATION_MS = 2000;
 const OFFSET_TOLERANCE_MS = 1000;
 
@@ -22,18 +22,21 @@ export interface ReceiverClock {
  */
 export function createReceiverClock(): ReceiverClock {
   let offsetMs = 0;
+  let isOffsetConfirmed = false;
   let candidate: { offsetMs: number; sinceMs: number } | null = null;
 
   function updateOffset(observedOffsetMs: number, nowMs: number): void {
     const errorMs = Math.abs(observedOffsetMs - offsetMs);
     if (errorMs <= MAX_LATENCY_MS) {
+      isOffsetConfirmed = true;
       candidate = null;
       return;
     }
     if (!candidate || Math.abs(observedOffsetMs - candidate.offsetMs) > OFFSET_TOLERANCE_MS) {
       candidate = { offsetMs: observedOffsetMs, sinceMs: nowMs };
     }
-    if (errorMs > MAX_DELIVERY_DELAY_MS || nowMs - candidate.sinceMs >= OFFSET_CONFIRMATION_MS) {
+    const isInitialOffset = !isOffsetConfirmed && errorMs > MAX_DELIVERY_DELAY_MS;
+    if (isInitialOffset || nowMs - candidate.sinceMs >= OFFSET_CONFIRMATION_MS) {
       offsetMs = observedOffsetMs;
       candidate = null;
     }

@@ -29,9 +29,10 @@ export interface SpeedFilter {
   flush: () => AcceptedFix[];
 }
 
-/** Android reports an unknown speed as 0, so the positions decide whether 0 is a standstill. */
+/** Android reports an unknown speed as 0, so the positions decide whether a reported standstill is one. */
 function getReportedSpeedKmh({ speedMps }: LocationFix): number | null {
-  return speedMps !== null && speedMps > 0 ? speedMps * KMH_PER_MPS : null;
+  const speedKmh = (speedMps ?? 0) * KMH_PER_MPS;
+  return speedKmh >= MIN_MOVING_SPEED_KMH ? speedKmh : null;
 }
 
 function normalizeSpeedKmh(speedKmh: number): number {

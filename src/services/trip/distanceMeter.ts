@@ -6,7 +6,6 @@ import {
   computeTravelM,
   getAccuracyM,
   isSignalGap,
-  MAX_FIX_INTERVAL_MS,
   MAX_VEHICLE_SPEED_KMH,
 } from '../gps/fixMath';
 import type { AcceptedFix } from '../gps/speedFilter';
@@ -38,8 +37,8 @@ export interface DistanceMeter {
   isMoving: boolean;
   /** The distance that the speeds imply since the last standstill. */
   speedTravelM: number;
-  /** How long fixes have shown an unexplained displacement. */
-  displacedDurationMs: number;
+  /** Since when every fix has shown an unexplained displacement. */
+  displacedSinceMs: number | null;
 }
 
 /** What lies between two consecutive fixes. */
@@ -60,7 +59,7 @@ function createDistanceMeter(fix: AcceptedFix): DistanceMeter {
     reportedChordM: 0,
     isMoving: false,
     speedTravelM: 0,
-    displacedDurationMs: 0,
+    displacedSinceMs: null,
   };
 }
 
@@ -94,8 +93,8 @@ export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step
   const movingTimeMs = isMovingStep(lastFix, fix) ? intervalMs : 0;
   const stepTravelM = computeTravelM((lastFix.speedKmh + fix.speedKmh) / 2, movingTimeMs);
   const speedTravelM = movingTimeMs > 0 ? meter.speedTravelM + stepTravelM : 0;
-  const observedMs = Math.min(intervalMs, MAX_FIX_INTERVAL_MS);
-  const displacedDurationMs = isDisplaced(referenceFix, fix, chordM) ? meter.displacedDurationMs + observedMs : 0;
+  const displacedSinceMs = isDisplaced(referenceFix, fix, chordM) ? (meter.displacedSinceMs ?? fix.timeMs) : null;
+  const displacedDurationMs = fix.timeMs - (displacedSinceMs ?? fix.timeMs);
   const isFullChord = chordM >= Math.max(MIN_CHORD_M, MIN_CHORD_PER_ACCURACY * getAccuracyM(fix));
   const isDeparture = isFullChord && speedTravelM >= MIN_EXPLAINED_FRACTION * chordM;
   const isMoving = isDeparture || continuesMoving(meter, fix);
@@ -106,7 +105,7 @@ export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step
   return {
     meter: isChordComplete
       ? { ...createDistanceMeter(fix), isMoving }
-      : { lastFix: fix, referenceFix, reportedChordM, isMoving, speedTravelM, displacedDurationMs },
+      : { lastFix: fix, referenceFix, reportedChordM, isMoving, speedTravelM, displacedSinceMs },
     startsSegment: false,
     intervalMs,
     distanceM: reportedChordM - meter.reportedChordM,

@@ -44,6 +44,7 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
   let { openTrip } = options;
   let unwrittenPoints: TripPoint[] = [];
   let writtenAtMs = -Infinity;
+  let writtenPointTimeMs = openTrip.atLastPoint.timeMs;
 
   function getTripTimeMs(steadyTimeMs = steadyClock.getTimeMs()): number {
     return steadyTimeMs + timelineOffsetMs;
@@ -57,6 +58,7 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
 
   function write(): void {
     writtenAtMs = getTripTimeMs();
+    writtenPointTimeMs = openTrip.atLastPoint.timeMs;
     const checkpoint = { openTrip, tripTimeMs: writtenAtMs, phoneTimeMs: clock.getTimeMs() };
     const trip = getCurrentTrip(openTrip, writtenAtMs);
     void writer.writeChange({ kind: 'progress', trip, points: takePoints(), checkpoint });
@@ -64,8 +66,8 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
 
   function refresh(): void {
     const timeMs = getTripTimeMs();
-    const writeIntervalMs = unwrittenPoints.length > 0 ? POINT_WRITE_INTERVAL_MS : IDLE_WRITE_INTERVAL_MS;
-    if (timeMs - writtenAtMs >= writeIntervalMs) write();
+    const arePointsDue = unwrittenPoints.length > 0 && timeMs - writtenPointTimeMs >= POINT_WRITE_INTERVAL_MS;
+    if (arePointsDue || timeMs - writtenAtMs >= IDLE_WRITE_INTERVAL_MS) write();
     const trip = getCurrentTrip(openTrip, timeMs);
     if (!shallow(liveStore.getState().trip, trip)) liveStore.setState({ trip });
   }
