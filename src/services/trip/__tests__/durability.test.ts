@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { startRecording } from '../../../../test/helpers/startRecording';
 import { createTemporaryPath } from '../../../../test/helpers/temporaryDirectory';
 import type { Trip, TripPoint } from '../../../database/entities';
+import { computeImpliedSpeedKmh } from '../../gps/fixMath';
 
 const PROPERTY_OPTIONS = { seed: 20270104, numRuns: 20 };
 
@@ -23,7 +24,7 @@ function expectConsistentFigures(trip: Trip, points: TripPoint[]) {
   expect(trip.distanceM).toBe(points.at(-1)?.distanceM);
   expect(trip.maxSpeedKmh).toBeLessThanOrEqual(Math.max(...points.map((point) => point.speedKmh)));
   const movingSteps = steps.filter(([from, to]) =>
-    to.timeMs - from.timeMs > 5000 ? to.lon !== from.lon : to.speedKmh > 0,
+    to.timeMs - from.timeMs > 5000 ? computeImpliedSpeedKmh(from, to) > 2 : to.speedKmh > 0,
   );
   expect(trip.movingTimeS).toBe(sum(movingSteps, ([from, to]) => (to.timeMs - from.timeMs) / 1000));
 }
