@@ -3,7 +3,7 @@ import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/co
 
 import { version } from './package.json';
 
-const APP_ID = process.env.WAYMETER_APP_ID || 'app.waymeter';
+const APP_ID = 'app.waymeter';
 const GOOGLE_MAPS_KEYS = { android: process.env.GOOGLE_MAPS_ANDROID_KEY, ios: process.env.GOOGLE_MAPS_IOS_KEY };
 
 const BACKGROUND_COLOR = '#0B1220';
@@ -101,7 +101,6 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
-    eas: { projectId: process.env.EAS_PROJECT_ID },
     // react-native-maps crashes without a key, so the app draws its grid instead.
     hasGoogleMapsKey: { android: Boolean(GOOGLE_MAPS_KEYS.android), ios: Boolean(GOOGLE_MAPS_KEYS.ios) },
   },

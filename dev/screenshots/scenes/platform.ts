@@ -83,7 +83,7 @@ export const PLATFORM_SCENES: Scene[] = [
       await press(/^Accuracy filter/);
       await capture('accuracy-filter');
       await press('Cancel');
-      await scrollToText(page, 'Temperature and consumption');
+      await scrollToText(page, 'Engine units');
       await capture('middle');
       await page.evaluate(() =>
         preview.simulation.permissionStore.setState({

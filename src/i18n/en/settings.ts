@@ -1,7 +1,7 @@
 export const settings = {
   units: {
     title: 'Units',
-    engineTitle: 'Temperature and consumption',
+    engineTitle: 'Engine units',
     speed: 'Speed unit',
     temperature: 'Temperature unit',
     consumption: 'Consumption unit',

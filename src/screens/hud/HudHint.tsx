@@ -22,7 +22,7 @@ export function HudHint(): ReactElement | null {
 
   if (!isVisible) return null;
   return (
-    <View style={[styles.hint, { bottom: insets.bottom + spacing.lg }]}>
+    <View style={[styles.hint, { top: insets.top + spacing.lg }]}>
       <Text style={styles.text}>{t('hud.hint')}</Text>
     </View>
   );

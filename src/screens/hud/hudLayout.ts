@@ -6,7 +6,7 @@ export const ASCENT = 1;
 export const LINE_HEIGHT = 1.2;
 
 /** The unit's line below the digits, and its column beside them, as fractions of the digits' font size. */
-export const CAPTION_HEIGHT = 0.2;
+export const CAPTION_HEIGHT = 0.22;
 export const CAPTION_WIDTH = 0.32;
 
 export interface HudLayout {

@@ -1,5 +1,5 @@
-import { convertSpeedFromKmh, getDisplayedSpeed } from '../../utils/units';
 import type { Unsubscribe } from '../../utils/emitter';
+import { convertSpeedFromKmh, getDisplayedSpeed } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
 import { getNextLimitState, type LimitComparison, type LimitState } from './limitState';
 
