@@ -1,15 +1,15 @@
+import { ROUTES, type Route } from './routes';
 import type { TripDetails } from '../../src/database/tripRepository';
-import type { RouteName } from './routes';
 
 /** The vehicle drives on during each: with the trip paused by hand, without a signal, or without engine readings. */
-export type Interruption = 'paused' | 'tunnel' | 'adapterSilent';
+type Interruption = 'paused' | 'tunnel' | 'adapterSilent';
 
 export interface SampleTripPlan {
   daysAgo: number;
   /** Local time, as "HH:MM". */
   startTime: string;
   durationS: number;
-  routeName: RouteName;
+  route: Route;
   /** The leg at which the route is entered, which makes two trips on one route differ. */
   firstLegIndex?: number;
   vehicle: 'active' | 'motorcycle';
@@ -18,9 +18,9 @@ export interface SampleTripPlan {
   interruptions?: { kind: Interruption; startS: number; endS: number }[];
 }
 
-const COMMUTE = { routeName: 'commute', vehicle: 'active' } as const;
-const TOWN = { routeName: 'town', vehicle: 'active' } as const;
-const RIDE = { routeName: 'commute', vehicle: 'motorcycle' } as const;
+const COMMUTE = { route: ROUTES.commute, vehicle: 'active' } as const;
+const TOWN = { route: ROUTES.town, vehicle: 'active' } as const;
+const RIDE = { route: ROUTES.commute, vehicle: 'motorcycle' } as const;
 
 export const SAMPLE_TRIP_PLANS: SampleTripPlan[] = [
   { ...RIDE, daysAgo: 40, startTime: '09:30', durationS: 900, firstLegIndex: 4 },

@@ -1,3 +1,5 @@
+import { SAMPLE_TRIP_PLANS, type SampleTripPlan } from './sampleTripPlans';
+import { advanceDrive, createDriveState, createSimulatedReceiver } from './simulatedDrive';
 import { KMH_PER_MPS, MS_PER_MINUTE, MS_PER_SECOND } from '../../src/constants/units';
 import type { Vehicle } from '../../src/database/entities';
 import { getTrip } from '../../src/database/tripRepository';
@@ -19,12 +21,11 @@ import { createFakeNotifier } from '../standins/fakeNotifier';
 import { GRANTED_PERMISSIONS } from '../standins/fakePermissionSource';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { createSimulatedTime, flushMicrotasks, type SimulatedTime } from '../standins/simulatedTime';
-import { ROUTES } from './routes';
-import { SAMPLE_TRIP_PLANS, type Interruption, type SampleTripPlan } from './sampleTripPlans';
-import { advanceDrive, createDriveState, createSimulatedReceiver } from './simulatedDrive';
 import { createSimulatedAdapter } from './vehicle/simulatedAdapter';
 
 const MOTORCYCLE = { ...DEFAULT_VEHICLE, name: 'Ténéré', type: 'motorcycle' } as const;
+
+class DeferredWriteError extends Error {}
 
 /** A second phone on the app's database, with its own clock and stores, so that the running app is not disturbed. */
 function createRecordingContext(services: Services, time: SimulatedTime, vehicle: Vehicle): ServiceContext {
@@ -40,39 +41,56 @@ function createRecordingContext(services: Services, time: SimulatedTime, vehicle
   };
 }
 
+/**
+ * Refuses writes while `isDeferred` returns true. The recorder then keeps the trip in memory and writes it once,
+ * instead of in a transaction per batch, which would take minutes in a browser.
+ */
+function deferWrites(context: ServiceContext, isDeferred: () => boolean): ServiceContext {
+  const { database, reportError } = context;
+  return {
+    ...context,
+    database: {
+      ...database,
+      write: (operation) => (isDeferred() ? Promise.reject(new DeferredWriteError()) : database.write(operation)),
+    },
+    reportError(error) {
+      if (!(error instanceof DeferredWriteError)) reportError(error);
+    },
+  };
+}
+
 /** Returns the id of the saved trip. */
 async function recordTrip(context: ServiceContext, time: SimulatedTime, plan: SampleTripPlan): Promise<string> {
-  const route = ROUTES[plan.routeName];
+  const { route } = plan;
   const measureFix = createSimulatedReceiver(plan.durationS);
   let drive = { ...createDriveState(route), legIndex: plan.firstLegIndex ?? 0 };
+  let isDriving = true;
   const location = createFakeLocationDependencies();
   const adapter = createSimulatedAdapter(time, () => drive.speedMps * KMH_PER_MPS);
-  const obd = createObdService(context, adapter.dependencies);
-  const recording = createRecordingService(context, location, obd.getEngineSample);
-  const hadAdapter = context.liveStore.getState().activeVehicle?.hasAdapter;
+  const drivingContext = deferWrites(context, () => isDriving);
+  const obd = createObdService(drivingContext, adapter.dependencies);
+  const recording = createRecordingService(drivingContext, location, obd.getEngineSample);
 
   try {
-    await obd.start();
     await recording.start();
-    if (!plan.hasAdapter) obd.disconnectAdapter();
-    else if (!hadAdapter) obd.connectAdapter(PAIRED_ADAPTER);
+    if (plan.hasAdapter) obd.connectAdapter(PAIRED_ADAPTER);
     await recording.startTrip();
 
     for (let elapsedS = 1; elapsedS <= plan.durationS; elapsedS++) {
-      const isDuring = (kind: Interruption): boolean =>
-        plan.interruptions?.some((span) => span.kind === kind && span.startS <= elapsedS && elapsedS < span.endS) ??
-        false;
+      const interruption = plan.interruptions?.find(({ startS, endS }) => startS <= elapsedS && elapsedS < endS)?.kind;
       const isPaused = context.liveStore.getState().trip?.pauseReason === 'manual';
-      if (isDuring('paused') !== isPaused) await (isPaused ? recording.resumeTrip() : recording.pauseTrip());
-      adapter.store.setState({ isSilent: isDuring('adapterSilent') });
+      if (interruption === 'paused' && !isPaused) await recording.pauseTrip();
+      if (interruption !== 'paused' && isPaused) await recording.resumeTrip();
+      adapter.store.setState({ condition: interruption === 'adapterSilent' ? 'silent' : 'working' });
       await time.advanceTime(MS_PER_SECOND);
       drive = advanceDrive(route, drive, null);
-      if (!isDuring('tunnel')) await location.locationSource.emitFixes([measureFix(route, drive, time.getTimeMs())]);
+      if (interruption !== 'tunnel')
+        await location.locationSource.emitFixes([measureFix(route, drive, time.getTimeMs())]);
     }
 
+    isDriving = false;
     const result = await recording.stopTrip();
     if (result.status !== 'saved') throw new Error(`The sample trip at ${plan.startTime} has status=${result.status}.`);
-    if (!hadAdapter) await obd.forgetAdapter();
     return result.tripId;
   } finally {
     recording.dispose();

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
-import type { MapProvider } from '../components/map/mapProvider';
 import { GoogleTileMap } from './mapView';
+import type { MapProvider } from '../components/map/mapProvider';
 
 /** Without a key, mounting a Google map crashes the app. app.config.ts records which platforms were built with one. */
 function hasGoogleMapsKey(): boolean {

@@ -1,14 +1,15 @@
 import type { Locator, Page } from 'playwright-core';
 
-import type { SampleTripPlan } from '../../dev/simulation/sampleTripPlans';
 import { openPreview } from './openPreview';
+import { ROUTES } from '../../dev/simulation/routes';
+import type { SampleTripPlan } from '../../dev/simulation/sampleTripPlans';
 
 const DRAG_STEP_COUNT = 12;
 const TRIP_PLAN: SampleTripPlan = {
   daysAgo: 1,
   startTime: '08:00',
   durationS: 20,
-  routeName: 'commute',
+  route: ROUTES.commute,
   vehicle: 'active',
 };
 
@@ -74,7 +75,7 @@ test('a vertical drag on a graph scrolls the page and leaves the cursor', async 
   expect(await graph.getAttribute('aria-valuetext')).toBe(readout);
 });
 
-test('a confirmed swipe deletes the trip without opening it, and reduces the totals', async () => {
+test('a confirmed swipe deletes the trip without opening it', async () => {
   const { page, press } = await openLog([
     TRIP_PLAN,
     { ...TRIP_PLAN, startTime: '12:00', details: { title: 'Errand' } },
@@ -88,6 +89,21 @@ test('a confirmed swipe deletes the trip without opening it, and reduces the tot
   await page.getByText(/^1 trip ·/).waitFor();
   expect(await row.count()).toBe(0);
   expect(await page.getByRole('button', { name: 'More actions' }).count()).toBe(0);
+});
+
+test('a cancelled mouse swipe leaves the row in the log, where a click opens it', async () => {
+  const { page, press } = await openLog([TRIP_PLAN]);
+  const row = page.getByRole('button', { name: /^Morning drive/ });
+  const box = await row.boundingBox();
+
+  await page.mouse.move(box.x + 250, box.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 100, box.y + 30, { steps: DRAG_STEP_COUNT });
+  await page.mouse.up();
+  await press('Cancel');
+  await row.click();
+
+  expect(await page.getByRole('slider', { name: /^Speed graph/ }).boundingBox()).not.toBeNull();
 });
 
 test('a vertical drag on a row scrolls the log', async () => {

@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   chart: { gap: spacing.sm, marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 3 },
-  track: { flex: 5, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.surfaceVariant },
+  track: { flex: 5.5, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.surfaceVariant },
   bar: { height: 10, borderRadius: radius.round },
-  value: { flex: 3, textAlign: 'right' },
+  value: { flex: 2.5, textAlign: 'right' },
 }));

@@ -26,14 +26,32 @@ export interface Bar {
   onPress?: () => void;
 }
 
-export function BarChart({ bars }: { bars: Bar[] }): ReactElement {
+interface BarChartProps {
+  bars: Bar[];
+  /** Shown when every value is zero. */
+  emptyMessage: string;
+}
+
+export function BarChart({ bars, emptyMessage }: BarChartProps): ReactElement {
   const styles = useStyles();
   const maxValue = max(bars, (bar) => bar.value) ?? 0;
+  const hasHighlight = bars.some((bar) => bar.isHighlighted);
 
   return (
     <View style={styles.chart}>
+      {maxValue === 0 && (
+        <AppText color="secondaryText" style={styles.emptyMessage}>
+          {emptyMessage}
+        </AppText>
+      )}
       {bars.map((bar) => {
-        const content = <BarColumn bar={bar} fraction={bar.value > 0 ? bar.value / maxValue : 0} />;
+        const content = (
+          <BarColumn
+            bar={bar}
+            fraction={bar.value > 0 ? bar.value / maxValue : 0}
+            isDimmed={hasHighlight && !bar.isHighlighted}
+          />
+        );
         return bar.onPress ? (
           <Touchable key={bar.description} label={bar.description} onPress={bar.onPress} style={styles.column}>
             {content}
@@ -48,7 +66,7 @@ export function BarChart({ bars }: { bars: Bar[] }): ReactElement {
   );
 }
 
-function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElement {
+function BarColumn({ bar, fraction, isDimmed }: { bar: Bar; fraction: number; isDimmed: boolean }): ReactElement {
   const styles = useStyles();
   const height = Math.max(fraction * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
   return (
@@ -58,9 +76,7 @@ function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElem
           {bar.valueLabel}
         </AppText>
       )}
-      <View
-        style={[styles.bar, bar.isHighlighted && styles.highlightedBar, fraction === 0 && styles.emptyBar, { height }]}
-      />
+      <View style={[styles.bar, isDimmed && styles.dimmedBar, fraction === 0 && styles.emptyBar, { height }]} />
       <AppText
         variant={bar.isHighlighted ? 'labelStrong' : 'label'}
         color={bar.isHighlighted ? 'text' : 'secondaryText'}
@@ -81,8 +97,9 @@ const useStyles = createThemedStyles((theme) => ({
     width: '70%',
     maxWidth: MAX_BAR_WIDTH,
     borderRadius: 7,
-    backgroundColor: applyOpacity(theme.colors.primary, 0.62),
+    backgroundColor: theme.colors.primary,
   },
-  highlightedBar: { backgroundColor: theme.colors.primary },
+  dimmedBar: { backgroundColor: applyOpacity(theme.colors.primary, 0.62) },
+  emptyMessage: { position: 'absolute', top: MAX_BAR_HEIGHT / 2, width: '100%', textAlign: 'center' },
   emptyBar: { backgroundColor: theme.colors.outline },
 }));

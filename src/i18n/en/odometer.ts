@@ -6,6 +6,7 @@ export const odometer = {
   range: '{{first}} to {{last}}',
   shortRange: '{{first}}–{{last}}',
   total: 'Total distance: {{distance}}',
+  noTrips: 'No trips in this period',
   drivingTime: 'Driving time',
   hours: 'h',
   trips: 'Trips',

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PeriodCard } from './PeriodCard';
+import { VehicleTotalsCard } from './VehicleTotalsCard';
 import { MileageReportButton } from '../../components/export/MileageReportButton';
 import { LoadFailedState, LoadingState } from '../../components/MessageState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -12,8 +14,6 @@ import { usePeriodTotals, useTripLogOverview } from '../../hooks/useTripLog';
 import { useVehicleFilter } from '../../hooks/useVehicleFilter';
 import { containsDate, getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../services/history/periods';
 import type { LocalDate } from '../../utils/localDate';
-import { PeriodCard } from './PeriodCard';
-import { VehicleTotalsCard } from './VehicleTotalsCard';
 
 export function OdometerScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeBar } from './periodBars';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { BarChart, type Bar } from '../../components/charts/BarChart';
@@ -15,7 +16,6 @@ import type { PeriodBar, PeriodTotals } from '../../services/history/periodTotal
 import { spacing } from '../../theme/tokens';
 import { joinQuantity, type Quantity } from '../../utils/formatter';
 import type { LocalDate } from '../../utils/localDate';
-import { describeBar } from './periodBars';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -67,7 +67,7 @@ export function PeriodCard({ totals, lastDate, onPeriodChange }: PeriodCardProps
       >
         <QuantityText quantity={distance} variant="numberHero" />
       </View>
-      <BarChart bars={totals.bars.map(createBar)} />
+      <BarChart bars={totals.bars.map(createBar)} emptyMessage={translate('odometer.noTrips')} />
       <Divider />
       <StatRow>
         <StatTile label={translate('odometer.drivingTime')} quantity={formatDrivingTime(labelContext, movingTimeS)} />

@@ -40,7 +40,7 @@ interface DrivingStyleChartsProps {
 
 function DrivingStyleCharts({ drivingStyle, fuelUsedL }: DrivingStyleChartsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatConsumption, formatDuration, formatNumber, formatSpeed, formatVolume } = useFormatter();
+  const { formatConsumption, formatNumber, formatSpeed, formatStopwatch, formatVolume } = useFormatter();
   const consumptionUnit = useSettings((settings) => settings.consumptionUnit);
   const { stoppedTimeS, speedBands, rpmBands, idleFuelL } = drivingStyle;
   const unit = formatSpeed(null).unit;
@@ -50,7 +50,7 @@ function DrivingStyleCharts({ drivingStyle, fuelUsedL }: DrivingStyleChartsProps
   }
 
   function createTimeRow(label: string, timeS: number, color: ColorName): BandRow {
-    return { label, value: timeS, valueLabel: formatDuration(timeS), color };
+    return { label, value: timeS, valueLabel: formatStopwatch(Math.round(timeS)), color };
   }
 
   function createConsumptionRows(band: Band): BandRow[] {

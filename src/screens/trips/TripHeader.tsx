@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Menu } from 'react-native-paper';
 
+import { useConfirmTripDeletion } from './useConfirmTripDeletion';
+import { useVehicleName } from './useVehicleName';
 import { ShareTripButton } from '../../components/export/ShareTripButton';
 import { IconButton } from '../../components/IconButton';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -11,8 +13,6 @@ import { useLabelContext } from '../../hooks/useLabelContext';
 import { formatDayLabel } from '../../services/history/historyLabels';
 import { radius } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
-import { useConfirmTripDeletion } from './useConfirmTripDeletion';
-import { useVehicleName } from './useVehicleName';
 
 export function TripHeader({ trip, isFullWidth }: { trip: Trip; isFullWidth: boolean }): ReactElement {
   const labelContext = useLabelContext();

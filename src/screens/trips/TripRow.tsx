@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 
+import { DeletableRow } from './DeletableRow';
+import { PURPOSE_ICONS } from './purposeIcons';
+import { useVehicleName } from './useVehicleName';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RouteThumbnail } from '../../components/map/RouteThumbnail';
@@ -11,12 +13,9 @@ import { QuantityText } from '../../components/StatTile';
 import type { Trip } from '../../database/entities';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatTripDistance } from '../../services/history/historyLabels';
-import { PRESSED_OPACITY, radius, spacing } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
-import { PURPOSE_ICONS } from './purposeIcons';
-import { SwipeToDelete } from './SwipeToDelete';
-import { useVehicleName } from './useVehicleName';
 
 const BADGE_SIZE = 15;
 
@@ -41,39 +40,33 @@ export const TripRow = memo(function TripRow({ trip, isFirst, isLast, confirmDel
 
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
-      <SwipeToDelete testID={`swipe-${trip.id}`} confirmDeletion={() => confirmDeletion(trip)}>
-        {/* The swipe cancels this Pressable on every platform. Its native view does not accept the aria-* props. */}
-        <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={[trip.title, subtitle, joinQuantity(distance), duration, ...badgeLabels]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityActions={[{ name: 'delete', label: t('trips.delete.action') }]}
-          onAccessibilityAction={() => void confirmDeletion(trip)}
-          onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-          style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
-        >
-          <RouteThumbnail route={trip.routePreview} />
-          <View style={styles.description}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {trip.title}
+      <DeletableRow
+        testID={`swipe-${trip.id}`}
+        label={[trip.title, subtitle, joinQuantity(distance), duration, ...badgeLabels].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+        confirmDeletion={() => confirmDeletion(trip)}
+        style={styles.row}
+      >
+        <RouteThumbnail route={trip.routePreview} />
+        <View style={styles.description}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {trip.title}
+          </AppText>
+          <View style={styles.subtitleRow}>
+            <AppText variant="label" color="secondaryText" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
             </AppText>
-            <View style={styles.subtitleRow}>
-              <AppText variant="label" color="secondaryText" numberOfLines={1} style={styles.subtitle}>
-                {subtitle}
-              </AppText>
-              {trip.hadObd && <Icon name="engine" color="secondary" size={BADGE_SIZE} />}
-              {trip.purpose && <Icon name={PURPOSE_ICONS[trip.purpose]} color="secondaryText" size={BADGE_SIZE} />}
-            </View>
+            {trip.hadObd && <Icon name="engine" color="secondary" size={BADGE_SIZE} />}
+            {trip.purpose && <Icon name={PURPOSE_ICONS[trip.purpose]} color="secondaryText" size={BADGE_SIZE} />}
           </View>
-          <View style={styles.figures}>
-            <QuantityText quantity={distance} variant="numberMedium" />
-            <AppText variant="label" color="secondaryText">
-              {duration}
-            </AppText>
-          </View>
-        </Pressable>
-      </SwipeToDelete>
+        </View>
+        <View style={styles.figures}>
+          <QuantityText quantity={distance} variant="numberMedium" />
+          <AppText variant="label" color="secondaryText">
+            {duration}
+          </AppText>
+        </View>
+      </DeletableRow>
     </View>
   );
 });
@@ -83,7 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   firstFrame: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastFrame: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: spacing.lg },
-  pressedRow: { opacity: PRESSED_OPACITY },
   description: { flex: 1, gap: 2 },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitle: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { max, min, range, sum, tickStep } from 'd3-array';
 
+import { getMaxIntervalMs, type TripExtent } from './tripSeries';
 import type { SpeedUnit } from '../../constants/units';
 import type { Trip } from '../../database/entities';
 import type { SqlReader } from '../../database/sqlConnection';
@@ -10,7 +11,6 @@ import {
   convertSpeedToKmh,
   getSpeedFractionDigits,
 } from '../../utils/units';
-import { getMaxIntervalMs, type TripExtent } from './tripSeries';
 
 const TARGET_SPEED_BAND_COUNT = 4;
 const RPM_BAND_WIDTH = 1000;

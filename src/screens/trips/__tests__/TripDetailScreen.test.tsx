@@ -96,7 +96,7 @@ test('a screen reader steps the cursor along a graph', async () => {
 test('the driving style shows time and consumption by band', async () => {
   await openDetail({ getValues: () => ENGINE_VALUES, trip: { fuelUsedL: 0.6, fuelDistanceM: 10_000 } });
 
-  for (const label of ['60–80: 10 min', '2,000–3,000: 10 min', '60–80: 6.0 L/100', 'Fuel used: 0.60 L']) {
+  for (const label of ['60–80: 10:00', '2,000–3,000: 10:00', '60–80: 6.0 L/100', 'Fuel used: 0.60 L']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { createDriver } from '../../../../test/helpers/driver';

@@ -1,5 +1,5 @@
 import { extent, sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';

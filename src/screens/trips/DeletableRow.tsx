@@ -1,28 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/useAppTheme';
 
 const ACTION_WIDTH = 104;
 /** A drag belongs to the direction in which it first travels this far: left swipes, vertically scrolls. */
 const DRAG_THRESHOLD = 12;
 
-interface SwipeToDeleteProps {
+interface DeletableRowProps {
   /** Identifies the gesture in tests. */
   testID: string;
+  label: string;
+  onPress: () => void;
   /** The row stays open until the returned promise resolves. */
   confirmDeletion: () => Promise<void>;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A swipe to the left over half of the revealed action asks for confirmation. */
-export function SwipeToDelete({ testID, confirmDeletion, children }: SwipeToDeleteProps): ReactElement {
+/** A button that asks to be deleted after a swipe to the left over half of the revealed action. */
+export function DeletableRow({
+  testID,
+  label,
+  onPress,
+  confirmDeletion,
+  style,
+  children,
+}: DeletableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const offsetX = useSharedValue(0);
@@ -31,6 +42,11 @@ export function SwipeToDelete({ testID, confirmDeletion, children }: SwipeToDele
   async function confirmAndClose(): Promise<void> {
     await confirmDeletion();
     offsetX.set(withTiming(0));
+  }
+
+  function handlePress(): void {
+    // Releasing a mouse button after a swipe is also a press.
+    if (offsetX.get() === 0) onPress();
   }
 
   const swipe = Gesture.Pan()
@@ -57,7 +73,17 @@ export function SwipeToDelete({ testID, confirmDeletion, children }: SwipeToDele
         </AppText>
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[styles.cover, coverStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.cover, coverStyle]}>
+          <Touchable
+            label={label}
+            onPress={handlePress}
+            accessibilityActions={[{ name: 'delete', label: t('trips.delete.action') }]}
+            onAccessibilityAction={() => void confirmDeletion()}
+            style={style}
+          >
+            {children}
+          </Touchable>
+        </Animated.View>
       </GestureDetector>
     </View>
   );
