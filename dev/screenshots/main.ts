@@ -83,7 +83,9 @@ async function main(): Promise<void> {
         }
         await setScreen('390x844');
       });
-      console.log([`${scene.name}: done`, ...new Set(previewPage.errors)].join('\n  page error: '));
+      const unexpectedErrors = new Set(previewPage.errors.filter((error) => !error.includes('(simulated)')));
+      if (unexpectedErrors.size > 0) process.exitCode = 1;
+      console.log([`${scene.name}: done`, ...unexpectedErrors].join('\n  page error: '));
       await page.close();
     } catch (error) {
       console.error(`${scene.name}: failed`, error);

@@ -11,7 +11,7 @@ import { AppText, getNumberStyle, NUMBER_SIZES } from './AppText';
 const MAX_FIGURE_FONT_SCALE = 1.15;
 
 // Advance widths in the bundled fonts: of a digit and of a separator per point of size, and of a unit's character.
-const DIGIT_WIDTH_RATIO = 0.53;
+const DIGIT_WIDTH_RATIO = 0.55;
 const SEPARATOR_WIDTH_RATIO = 0.26;
 const UNIT_CHARACTER_WIDTH = 7;
 const MIN_NUMBER_SIZE = 13;

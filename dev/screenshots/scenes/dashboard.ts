@@ -57,6 +57,29 @@ export const DASHBOARD_SCENES: Scene[] = [
     },
   },
   {
+    name: 'dashboard-full',
+    async run({ drive, page, press, skipOnboarding }, capture) {
+      await skipOnboarding({ odometerReadingM: 48_189_800 });
+      await page.evaluate(() =>
+        preview.services.obd.connectAdapter({
+          label: 'OBDII',
+          address: { transport: 'bluetooth', btAddress: '02:00:00:00:00:01' },
+        }),
+      );
+      await press('Limiter off');
+      await press('Warn me over the limit', 'switch');
+      await press(/^100/, 'radio');
+      await press('Back');
+      await drive(10);
+      await press('Start trip');
+      await drive(1456);
+      await drive(20, { fixedSpeedKmh: 87 });
+      await capture('recording');
+      await drive(8, { fixedSpeedKmh: 112 });
+      await capture('over-limit');
+    },
+  },
+  {
     name: 'dashboard-boat',
     async run({ drive, page, press, skipOnboarding }, capture) {
       await skipOnboarding({ name: 'Marguerite', type: 'boat', showsEnginePanel: false, odometerReadingM: 2_226_000 });
@@ -110,6 +133,7 @@ export const DASHBOARD_SCENES: Scene[] = [
       await press('Allow in background');
       await capture('background-explanation');
       await press('Allow in background');
+      await page.evaluate(() => preview.services.recording.dismissNotice());
       await drive(10, { storage: 'writesFail' });
       await capture('write-failure');
       await drive(0, { storage: 'openFails' });
@@ -117,6 +141,7 @@ export const DASHBOARD_SCENES: Scene[] = [
       await capture('database-failure');
       await drive(0, { storage: 'working' });
       await press('Retry');
+      await page.getByText('Your trip continues').waitFor();
       await drive(5);
       await capture('recovered');
     },

@@ -27,7 +27,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       <FormatterContext value={formatter}>
         <PaperProvider theme={paperTheme}>
           <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-          <NavigationBar hidden={false} style={theme.isDark ? 'dark' : 'light'} />
+          <NavigationBar hidden={false} style={theme.isDark ? 'light' : 'dark'} />
           {children}
         </PaperProvider>
       </FormatterContext>

@@ -96,7 +96,7 @@ export const dashboard = {
       message: 'It has been paused for a while. Press Stop if you have arrived.',
     },
     notRecordedWhileHidden: {
-      title: 'Part of your trip was not recorded',
+      title: 'Your trip has a gap',
       message: 'Waymeter can’t use your location in the background. The trip continues from here.',
     },
   },

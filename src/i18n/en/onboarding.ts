@@ -13,7 +13,7 @@ export const onboarding = {
     title: 'Keep recording when the screen is off',
     message:
       'Waymeter collects your location to record trips and warn you of your speed, even when the app is closed or not in use. It stays on this phone. Choose “Always” or “Allow all the time” next.',
-    lockedTitle: 'Lock your phone or use navigation',
+    lockedTitle: 'Lock the phone or navigate',
     lockedMessage: 'The trip and the speed warning carry on',
     batteryTitle: 'Only when it is needed',
     batteryMessage: 'For a trip, the limiter or automatic start',

@@ -20,7 +20,7 @@ import { TripBanners } from './TripBanners';
 import { TripCard } from './TripCard';
 import { VehicleSwitcher } from './VehicleSwitcher';
 
-const SIDE_COLUMN_WIDTH = 404;
+const SIDE_COLUMN_WIDTH = 368;
 
 export function DashboardScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -52,29 +52,30 @@ function LandscapeLayout(): ReactElement {
   return (
     <View style={styles.landscape}>
       <ScrollView style={styles.speedColumn} contentContainerStyle={[styles.column, { paddingBottom }]}>
+        <View style={styles.vehicleRow}>
+          {isTabBarHidden && (
+            <IconButton
+              icon="menu"
+              color="secondaryText"
+              label={t('dashboard.openTrips')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Trips' })}
+            />
+          )}
+          <VehicleSwitcher />
+        </View>
         <SpeedArea />
       </ScrollView>
       <ScrollView style={styles.sideColumn} contentContainerStyle={[styles.column, { paddingBottom }]}>
         <View style={styles.header}>
-          <View style={styles.pills}>
-            <VehicleSwitcher />
-            <AccuracyBadge />
-          </View>
+          <AccuracyBadge />
           {isTabBarHidden && <CompactDriveButtons />}
         </View>
-        <TripBanners />
-        {!isTabBarHidden && <DriveButtons />}
-        <Panels />
+        <View style={styles.panels}>
+          <TripBanners />
+          {!isTabBarHidden && <DriveButtons />}
+          <Panels />
+        </View>
       </ScrollView>
-      {isTabBarHidden && (
-        <IconButton
-          icon="menu"
-          color="secondaryText"
-          label={t('dashboard.openTrips')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Trips' })}
-          style={styles.menuButton}
-        />
-      )}
     </View>
   );
 }
@@ -104,10 +105,10 @@ const styles = StyleSheet.create({
     paddingBottom: TAB_BUTTON_OVERHANG + spacing.sm,
   },
   header: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  pills: { flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
-  landscape: { flex: 1, flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.md },
-  column: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.md },
+  vehicleRow: { flexDirection: 'row' },
+  landscape: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.sm },
+  column: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md },
   speedColumn: { flex: 1 },
-  sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH, maxWidth: '58%' },
-  menuButton: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH, maxWidth: '54%' },
+  panels: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
 });

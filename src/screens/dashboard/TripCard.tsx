@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -15,6 +15,9 @@ import { useSettings } from '../../hooks/useSettings';
 import type { LiveTrip } from '../../store/liveStore';
 import type { ColorName } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
+
+/** On a narrower screen, four large figures do not fit side by side. */
+const MIN_LARGE_FIGURE_WIDTH = 384;
 
 const STATUS_COLORS = {
   ready: 'secondaryText',
@@ -42,6 +45,7 @@ export function TripCard(): ReactElement {
   );
   const pauseTrip = useAction(recording.pauseTrip);
   const resumeTrip = useAction(recording.resumeTrip);
+  const variant = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH ? 'numberMedium' : 'numberLarge';
   const hasMoved = trip !== null && trip.maxSpeedKmh > 0;
 
   return (
@@ -77,17 +81,25 @@ export function TripCard(): ReactElement {
       </View>
       <StatRow>
         <StatTile
+          variant={variant}
           label={t('common.figures.distance')}
           quantity={formatDistance(trip?.distanceM ?? 0)}
-          style={styles.wideTile}
         />
         <StatTile
+          variant={variant}
           label={t('common.figures.duration')}
           quantity={formatStopwatch(trip?.durationS ?? 0)}
-          style={styles.wideTile}
         />
-        <StatTile label={t('common.figures.average')} quantity={formatSpeed(hasMoved ? trip.avgSpeedKmh : null)} />
-        <StatTile label={t('common.figures.max')} quantity={formatSpeed(hasMoved ? trip.maxSpeedKmh : null)} />
+        <StatTile
+          variant={variant}
+          label={t('common.figures.average')}
+          quantity={formatSpeed(hasMoved ? trip.avgSpeedKmh : null)}
+        />
+        <StatTile
+          variant={variant}
+          label={t('common.figures.max')}
+          quantity={formatSpeed(hasMoved ? trip.maxSpeedKmh : null)}
+        />
       </StatRow>
     </Card>
   );
@@ -98,5 +110,4 @@ const styles = StyleSheet.create({
   status: { flex: 1 },
   // The touch target extends into the card's padding, so that the header keeps its height.
   pauseButton: { margin: -spacing.md },
-  wideTile: { flex: 1.15 },
 });

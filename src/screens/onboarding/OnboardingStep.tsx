@@ -1,15 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { useIsCompactLandscape } from '../../hooks/useIsCompactLandscape';
 import { spacing } from '../../theme/tokens';
 
-/** The height that a step needs without its illustration. */
-const TEXT_AND_ACTIONS_HEIGHT = 560;
 const MIN_ILLUSTRATION_HEIGHT = 120;
-const MAX_ILLUSTRATION_HEIGHT = 264;
+const MAX_ILLUSTRATION_HEIGHT = 280;
 
 interface OnboardingStepProps {
   /** Receives the available height. It is left out where there is no room. */
@@ -27,15 +25,21 @@ export function OnboardingStep({
   actions,
   children,
 }: OnboardingStepProps): ReactElement {
-  const illustrationHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, useWindowDimensions().height - TEXT_AND_ACTIONS_HEIGHT);
+  const [illustrationHeight, setIllustrationHeight] = useState(0);
   // Sideways, a fixed footer and the keyboard would leave no room for the form.
   const areActionsInline = useIsCompactLandscape();
   return (
     <>
       <ScreenScrollView contentContainerStyle={!areActionsInline && styles.aboveFooter}>
-        {renderIllustration && illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
-          <View aria-hidden style={[styles.illustration, { height: illustrationHeight }]}>
-            {renderIllustration(illustrationHeight)}
+        {renderIllustration && (
+          <View
+            aria-hidden
+            style={styles.freeSpace}
+            onLayout={(event) => setIllustrationHeight(event.nativeEvent.layout.height)}
+          >
+            <View style={styles.illustration}>
+              {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && renderIllustration(illustrationHeight)}
+            </View>
           </View>
         )}
         <View style={styles.text}>
@@ -54,6 +58,7 @@ export function OnboardingStep({
 
 const styles = StyleSheet.create({
   aboveFooter: { paddingBottom: spacing.sm },
-  illustration: { alignItems: 'center', justifyContent: 'center' },
+  freeSpace: { flexGrow: 1, maxHeight: MAX_ILLUSTRATION_HEIGHT },
+  illustration: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   text: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
 });

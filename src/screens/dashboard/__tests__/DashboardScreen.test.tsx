@@ -137,7 +137,7 @@ describe('without background permission', () => {
     await drive(60, 60);
     await runInApp(() => dependencies.appVisibility.setVisible(true));
 
-    expect(screen.getByText('Part of your trip was not recorded')).toBeOnTheScreen();
+    expect(screen.getByText('Your trip has a gap')).toBeOnTheScreen();
   });
 
   it('removes the warning once the permission is granted from it', async () => {
