@@ -83,6 +83,18 @@ describe('a diesel', () => {
     expect(getPublishedValues()).toEqual({ rpm: [1726] });
   });
 
+  test('is recognized although the ECU is silent for a second while the engine cranks', async () => {
+    const pids = { ...MAF_PIDS, '51': '04' };
+    const { adapter, advanceTime, getPublishedValues } = await startSession({ pids });
+    while (!adapter.commands.includes('ATDPN')) await advanceTime(10);
+    adapter.pids = null;
+    await advanceTime(1000);
+    adapter.pids = pids;
+    await advanceTime(5000);
+
+    expect(getPublishedValues()).toEqual({ rpm: [1726] });
+  });
+
   test('shows its reported fuel rate', async () => {
     const { obd } = await startLiveSession({ pids: { ...PETROL_CAR_PIDS, '51': '04' } });
     expect(obd.getEngineSample().consumptionLph).toBe(7.5);

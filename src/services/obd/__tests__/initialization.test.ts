@@ -21,6 +21,11 @@ test('a bitmap that is missed once is requested again', async () => {
   expect(obd.getEngineSample().oilC).toBe(96);
 });
 
+test('the PIDs of a bitmap that never arrives intact are found by polling', async () => {
+  const { obd } = await startLiveSession({ script: (command) => (command === '0120' ? '412000\r\r>' : undefined) });
+  expect(obd.getEngineSample()).toMatchObject(PETROL_CAR_READINGS);
+});
+
 test('nothing is sent during a protocol search of 25 s', async () => {
   const { adapter, advanceTime, getState } = await startSession();
   adapter.replyOnce(/^0100$/, [

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import replyCases from './replyCases.json';
 import { createMemoryLink } from '../../../../dev/simulation/vehicle/memoryLink';
@@ -58,6 +58,7 @@ describe('replies of real adapters', () => {
 describe('corrupt replies give no value', () => {
   test.each([
     ['two replies joined by a lost terminator', '010C', '410C1A4100BE1FB810'],
+    ['a cut-off reply joined to a shorter one', '010C', '410C41057B'],
     ['a lost digit', '010C', '410C1F8'],
     ['a character that is not hexadecimal', '010C', '410C1A?8'],
     ['a short first frame', '0104050B0C', '00A\r0:41043F440B\r1:210C17B8000000'],
@@ -65,6 +66,7 @@ describe('corrupt replies give no value', () => {
     ['frames without a length line', '0104050B0C', '0:41043F05440B\r1:210C17B8000000'],
     ['a PID that occurs twice', '01040C', '41043F0440'],
     ['CAN headers', '010C', '7E8 04 41 0C 1A F8'],
+    ['a corrupt bitmap beside another ECU’s', '0100', '4100BE1?B810\r410080000000'],
     ['a truncated bitmap', '0100', '4100BE1F'],
   ])('%s', (_title, command, text) => {
     expect(parseReply(command, text.split('\r'))).toEqual({ outcome: 'malformed' });

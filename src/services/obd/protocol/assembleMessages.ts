@@ -3,6 +3,7 @@ import { parseHexBytes } from './pids';
 const LENGTH_LINE = /^[0-9A-F]{3}$/;
 const NUMBERED_FRAME = /^([0-9A-F]):((?:[0-9A-F]{2})+)$/;
 const SINGLE_FRAME = /^(?:[0-9A-F]{2})+$/;
+const POSITIVE_RESPONSE_PREFIX = '41';
 
 const FIRST_FRAME_BYTE_COUNT = 6;
 const CONSECUTIVE_FRAME_BYTE_COUNT = 7;
@@ -45,6 +46,9 @@ export function assembleMessages(lines: string[]): number[][] | null {
       if (partialMessage.bytes.length === partialMessage.declaredByteCount) partialMessage = null;
     } else if (SINGLE_FRAME.test(line)) {
       messages.push(parseHexBytes(line));
+    } else if (line.startsWith(POSITIVE_RESPONSE_PREFIX)) {
+      // Skipping a corrupt line would let another ECU's smaller bitmap pass as the whole reply.
+      return null;
     }
   }
   return partialMessage ? null : messages;

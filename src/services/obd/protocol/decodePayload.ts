@@ -3,6 +3,7 @@ import { formatHexByte, PID_NAMES, PIDS, type PidName, type PidValues } from './
 const BITMAP_BYTE_COUNT = 4;
 const BITS_PER_BYTE = 8;
 const FULL_SCALE_BYTE = 0xff;
+const PADDING_BYTES = [0x00, 0x55, 0xaa, 0xcc, 0xff];
 
 const NAMES_BY_PID = new Map<number | undefined, PidName>(
   PID_NAMES.map((name) => [parseInt(PIDS[name].pid, 16), name]),
@@ -16,7 +17,7 @@ export interface DecodedValues {
 
 /** Clones pass on a CAN frame's padding, which repeats one byte. Any other remainder means that bytes were lost. */
 function isPadding(bytes: number[]): boolean {
-  return bytes.every((byte) => byte === bytes[0]);
+  return bytes.every((byte) => byte === bytes[0] && PADDING_BYTES.includes(byte));
 }
 
 /** `payload` is a sequence of PIDs, each followed by its data. Returns null when it is truncated or corrupt. */

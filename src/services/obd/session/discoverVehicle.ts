@@ -1,8 +1,9 @@
 import { PROTOCOL_SEARCH_TIMEOUT_MS, type CommandChannel, type RequestResult } from './commandChannel';
 import { ObdError } from './obdError';
+import { isRefusal, requestPids, resynchronize } from './pidRequests';
 import { getReportedFuel, type ReportedFuel } from '../engine/fuelRate';
 import { DESCRIBE_PROTOCOL_COMMAND } from '../protocol/parseReply';
-import { BITMAP_PIDS, createPidCommand, PIDS, type PidValues } from '../protocol/pids';
+import { BITMAP_PIDS, PIDS } from '../protocol/pids';
 
 /** These values are read once per connection, so a transient miss must not decide them. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -18,14 +19,6 @@ export interface VehicleDescription {
   mayAcceptMultiPid: boolean;
 }
 
-/** Sends a mode 01 request. Rejects when the adapter reports that the vehicle's bus is down. */
-export async function requestPids(channel: CommandChannel, pids: string[], timeoutMs?: number): Promise<RequestResult> {
-  const command = createPidCommand(pids);
-  const result = await channel.request(command, timeoutMs);
-  if (result.outcome === 'noVehicle') throw new ObdError('noVehicle', `The bus is down at command=${command}.`);
-  return result;
-}
-
 async function searchProtocol(channel: CommandChannel): Promise<string[]> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const result = await requestPids(channel, [BITMAP_PIDS[0]], PROTOCOL_SEARCH_TIMEOUT_MS);
@@ -35,38 +28,56 @@ async function searchProtocol(channel: CommandChannel): Promise<string[]> {
   throw new ObdError('noVehicle', `No PID bitmap arrived in ${MAX_ATTEMPT_COUNT} attempts.`);
 }
 
-async function readPid(channel: CommandChannel, pid: string): Promise<{ pids?: string[]; values?: PidValues }> {
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-    const result = await requestPids(channel, [pid]);
-    if (result.outcome === 'supportedPids' || result.outcome === 'values') return result;
-    // A third timeout would end the connection because of one PID that the adapter never answers.
-    if (result.outcome === 'timeout' && attemptIndex > 0) break;
+export async function discoverVehicle(
+  channel: CommandChannel,
+  waitUntilDue: () => Promise<void>,
+): Promise<VehicleDescription> {
+  /** Returns the answer, otherwise the last failure that was no refusal, otherwise a refusal. */
+  async function readPid(pid: string): Promise<RequestResult> {
+    let failure: RequestResult = { outcome: 'noData' };
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+      const result = await requestPids(channel, [pid]);
+      if (result.outcome === 'supportedPids' || result.outcome === 'values') return result;
+      if (!isRefusal(result)) failure = result;
+      await resynchronize(channel, waitUntilDue);
+    }
+    return failure;
   }
-  return {};
-}
 
-async function readFuel(channel: CommandChannel, supportedPids: string[]): Promise<ReportedFuel | null> {
-  // Older diesels lack the fuel type PID, but declare compression ignition in their monitor status.
-  for (const { pid } of [PIDS.fuelType, PIDS.compressionIgnition]) {
-    if (!supportedPids.includes(pid)) continue;
-    const { values = {} } = await readPid(channel, pid);
-    const reportedFuel = getReportedFuel(values);
-    if (reportedFuel) return reportedFuel;
+  async function readSupportedPids(): Promise<string[]> {
+    const pids = await searchProtocol(channel);
+    for (const bitmapPid of BITMAP_PIDS.slice(1)) {
+      if (!pids.includes(bitmapPid)) break;
+      const result = await readPid(bitmapPid);
+      if (result.outcome === 'supportedPids') pids.push(...result.pids);
+      // The bitmap exists but cannot be read, so polling finds out which of the higher PIDs answer.
+      else if (!isRefusal(result))
+        pids.push(
+          ...Object.values(PIDS)
+            .map(({ pid }) => pid)
+            .filter((pid) => pid > bitmapPid),
+        );
+    }
+    return pids;
   }
-  return null;
-}
 
-export async function discoverVehicle(channel: CommandChannel): Promise<VehicleDescription> {
-  const supportedPids = await searchProtocol(channel);
-  for (const bitmapPid of BITMAP_PIDS.slice(1)) {
-    if (!supportedPids.includes(bitmapPid)) break;
-    const { pids = [] } = await readPid(channel, bitmapPid);
-    supportedPids.push(...pids);
+  async function readFuel(supportedPids: string[]): Promise<ReportedFuel | null> {
+    // Older diesels lack the fuel type PID, but declare compression ignition in their monitor status.
+    for (const { pid } of [PIDS.fuelType, PIDS.compressionIgnition]) {
+      if (!supportedPids.includes(pid)) continue;
+      const result = await readPid(pid);
+      const reportedFuel = result.outcome === 'values' && getReportedFuel(result.values);
+      if (reportedFuel) return reportedFuel;
+    }
+    return null;
   }
+
+  const supportedPids = await readSupportedPids();
   const protocol = await channel.request(DESCRIBE_PROTOCOL_COMMAND);
+  if (protocol.outcome === 'timeout') await resynchronize(channel, waitUntilDue);
   return {
     supportedPids,
-    reportedFuel: await readFuel(channel, supportedPids),
+    reportedFuel: await readFuel(supportedPids),
     mayAcceptMultiPid: protocol.outcome !== 'protocol' || !SINGLE_PID_PROTOCOLS.includes(protocol.protocolNumber),
   };
 }

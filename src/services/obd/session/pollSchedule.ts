@@ -1,4 +1,5 @@
 import type { RequestResult } from './commandChannel';
+import { isRefusal } from './pidRequests';
 import type { PidName } from '../protocol/pids';
 
 const MAX_PIDS_PER_REQUEST = 6;
@@ -23,8 +24,8 @@ export interface PollSchedule {
 }
 
 /** True when a PID that is absent from `result` was refused, rather than lost. */
-function isConclusive({ outcome }: RequestResult): boolean {
-  return ['values', 'noData', 'commandRejected', 'negativeResponse'].includes(outcome);
+function isConclusive(result: RequestResult): boolean {
+  return result.outcome === 'values' || isRefusal(result);
 }
 
 export function createPollSchedule(initialMultiPidSupport: MultiPidSupport): PollSchedule {

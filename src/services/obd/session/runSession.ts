@@ -1,15 +1,14 @@
 import type { CommandChannel, RequestResult } from './commandChannel';
-import { discoverVehicle, requestPids, type VehicleDescription } from './discoverVehicle';
+import { discoverVehicle, type VehicleDescription } from './discoverVehicle';
 import { initializeAdapter } from './initializeAdapter';
 import { AdapterResetError, ObdError } from './obdError';
+import { requestPids, resynchronize } from './pidRequests';
 import { createPollSchedule } from './pollSchedule';
 import { createRequestPacer } from './requestPacer';
 import type { Clock } from '../../clock/clock';
 import type { VehicleCapabilities } from '../engine/fuelRate';
-import { BITMAP_PIDS, createPidCommand, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
+import { createPidCommand, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
 
-/** About two seconds of requests, which outlasts the ECU's silence while the engine cranks. */
-const MAX_RESYNCHRONIZATION_ATTEMPT_COUNT = 8;
 const MAX_CONSECUTIVE_RESET_COUNT = 3;
 
 export type SessionEvent =
@@ -34,19 +33,7 @@ export interface SessionOptions {
   onEvent: (event: SessionEvent) => void;
 }
 
-/**
- * Requests the first bitmap until it is answered. No polling request contains that PID, so late replies are discarded
- * meanwhile; and every vehicle supports it, so continued refusal means that the ignition is off.
- */
-async function resynchronize(channel: CommandChannel, waitUntilDue: () => Promise<void>): Promise<void> {
-  for (let attemptIndex = 0; attemptIndex < MAX_RESYNCHRONIZATION_ATTEMPT_COUNT; attemptIndex++) {
-    await waitUntilDue();
-    const { outcome } = await requestPids(channel, [BITMAP_PIDS[0]]);
-    if (outcome === 'supportedPids') return;
-  }
-  throw new ObdError('noVehicle', `No PID bitmap arrived in ${MAX_RESYNCHRONIZATION_ATTEMPT_COUNT} attempts.`);
-}
-
+/** After a corrupt reply the adapter is in step, and the vehicle has shown that it is answering. */
 function needsResynchronization({ outcome }: RequestResult): boolean {
   return outcome !== 'values' && outcome !== 'malformed' && outcome !== 'adapterError';
 }
@@ -101,7 +88,7 @@ export async function runSession(options: SessionOptions): Promise<never> {
       onEvent({ type: 'initialising' });
       await initializeAdapter(channel);
       onEvent({ type: 'identified' });
-      const vehicle = await discoverVehicle(channel);
+      const vehicle = await discoverVehicle(channel, createRequestPacer(options.clock));
       onEvent({ type: 'discovered', supportedPids: vehicle.supportedPids });
       await pollVehicle(options, vehicle, () => (resetCount = 0));
     } catch (error) {
