@@ -1,6 +1,6 @@
 export const adapter = {
   title: 'Adapter',
-  none: { title: 'No adapter yet', subtitle: 'Plug it in, switch the ignition on and choose it below.' },
+  none: { title: 'No adapter yet', subtitle: 'Plug one in, then choose it below.' },
   status: {
     disconnected: 'Disconnected',
     connecting: 'Connecting…',
@@ -51,7 +51,7 @@ export const adapter = {
   },
   bluetooth: {
     requestTitle: 'Find your adapter',
-    requestMessage: 'Waymeter needs Bluetooth to list adapters and read engine data from them.',
+    requestMessage: 'Waymeter needs Bluetooth to find your adapter and read engine data.',
     allow: 'Allow Bluetooth',
     paired: 'Paired devices',
     pairedDevice: 'Paired',
@@ -92,19 +92,19 @@ export const adapter = {
       title: 'How to connect',
       subtitle: 'Four steps',
       plug: {
-        title: 'Plug in the adapter',
+        title: '1. Plug in the adapter',
         text: 'The OBD-II port is usually under the dashboard, on the driver’s side.',
       },
       ignition: {
-        title: 'Switch the ignition on',
+        title: '2. Switch the ignition on',
         text: 'The adapter’s light comes on. The engine doesn’t have to run.',
       },
       pair: {
-        title: 'Pair or join, if needed',
-        text: 'Android: pair it in Bluetooth settings. Wi-Fi: join its network. Bluetooth LE adapters need neither.',
+        title: '3. Pair or join, if needed',
+        text: 'Join a Wi-Fi adapter’s network. On Android, pair a Bluetooth adapter first. Bluetooth LE adapters need neither.',
       },
       choose: {
-        title: 'Choose it here',
+        title: '4. Choose it here',
         text: 'From then on, Waymeter connects by itself whenever you drive this vehicle.',
       },
     },

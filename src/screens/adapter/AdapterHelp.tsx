@@ -13,10 +13,10 @@ import { spacing } from '../../theme/tokens';
 
 const TOPICS = {
   guide: [
-    { icon: 'numeric-1', key: 'guide.plug' },
-    { icon: 'numeric-2', key: 'guide.ignition' },
-    { icon: 'numeric-3', key: 'guide.pair' },
-    { icon: 'numeric-4', key: 'guide.choose' },
+    { icon: 'power-plug', key: 'guide.plug' },
+    { icon: 'key-variant', key: 'guide.ignition' },
+    { icon: 'link-variant', key: 'guide.pair' },
+    { icon: 'gesture-tap', key: 'guide.choose' },
   ],
   fixes: [
     { icon: 'power-plug', key: 'fixes.power' },

@@ -34,7 +34,7 @@ export function ConnectionCard(): ReactElement {
         <IconDisc name={adapter ? icon : 'engine'} color={color} size={MIN_TOUCH_SIZE} />
         <View aria-live="polite" style={styles.summary}>
           <AppText variant="heading">{adapter ? title : t('adapter.none.title')}</AppText>
-          <AppText variant="label" color="secondaryText">
+          <AppText variant="label" color="secondaryText" numberOfLines={2}>
             {adapter ? t('adapter.description', { label: adapter.label, transport }) : t('adapter.none.subtitle')}
           </AppText>
         </View>

@@ -9,11 +9,11 @@ import { FuelNote } from '../../components/engine/FuelNote';
 import { Icon } from '../../components/Icon';
 import { useObdState } from '../../hooks/useObdState';
 import { useActiveVehicle } from '../../hooks/useVehicles';
-import type { ReadingName } from '../../store/obdStore';
+import { DIRECT_READINGS, type ReadingName } from '../../store/obdStore';
 import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 
-const LISTED_READINGS: ReadingName[] = ['rpm', 'loadPct', 'coolantC', 'fuelLevelPct', 'consumptionLph', 'oilC'];
+const LISTED_READINGS: ReadingName[] = [...DIRECT_READINGS, 'consumptionLph'];
 
 export function SupportedReadings(): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { PAIRED_ADAPTER } from '../../../../dev/standins/fakeBluetoothSource';
@@ -11,9 +12,18 @@ import {
 
 async function renderWithAdapter(options: ScriptedAdapterOptions = {}) {
   const { adapter, dependencies } = createScriptedDependencies(options);
-  const app = await renderApp({ dependencies, prepare: (services) => services.obd.connectAdapter(PAIRED_ADAPTER) });
+  const onRender = jest.fn();
+  const app = await renderApp({
+    dependencies,
+    prepare: (services) => services.obd.connectAdapter(PAIRED_ADAPTER),
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={onRender}>
+        {children}
+      </Profiler>
+    ),
+  });
   await app.advanceTime(3000);
-  return { ...app, adapter };
+  return { ...app, adapter, onRender };
 }
 
 test('shows every reading, with consumption per hour at a standstill', async () => {
@@ -84,4 +94,28 @@ test('the HUD shows RPM only while the adapter is live', async () => {
 
   await runInApp(services.obd.disconnectAdapter);
   expect(screen.queryByLabelText(/^RPM/)).toBeNull();
+});
+
+test('a new reading leaves the other tiles and the gauge unrendered', async () => {
+  const { adapter, advanceTime } = await renderWithAdapter();
+  // A render gives a host element a new props object.
+  const getOtherProps = () => [/^Speed:/, /^Distance:/, /^Coolant:/].map((label) => screen.getByLabelText(label).props);
+  const previousProps = getOtherProps();
+  adapter.pids = { ...PETROL_CAR_PIDS, '0C': '2EE0' };
+  await advanceTime(500);
+
+  expect(screen.getByLabelText('RPM: 3,000 rpm')).toBeOnTheScreen();
+  expect(getOtherProps().filter((props, index) => props !== previousProps[index])).toEqual([]);
+});
+
+test('a new reading renders nothing until the Dashboard is shown again', async () => {
+  const { adapter, advanceTime, onRender } = await renderWithAdapter();
+  await press('Trips', 'tab');
+  onRender.mockClear();
+  adapter.pids = { ...PETROL_CAR_PIDS, '0C': '2EE0' };
+  await advanceTime(500);
+  expect(onRender).not.toHaveBeenCalled();
+
+  await press('Dashboard', 'tab');
+  expect(screen.getByLabelText('RPM: 3,000 rpm')).toBeOnTheScreen();
 });

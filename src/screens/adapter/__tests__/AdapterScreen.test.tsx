@@ -168,5 +168,5 @@ test('the guide opens from Help', async () => {
   await openAdapterScreen();
   await press(/^How to connect/);
 
-  expect(screen.getByText('Plug in the adapter')).toBeOnTheScreen();
+  expect(screen.getByText('1. Plug in the adapter')).toBeOnTheScreen();
 });
