@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import type { MemoryFile } from '../standins/memoryFiles';
 import type { PreviewPage } from './previewPage';
+import type { MemoryFile } from '../standins/memoryFiles';
 
 /** Presses the control that opens the document picker, and chooses `files` in it. */
 export async function pickFiles(

@@ -1,5 +1,5 @@
-import type { ExportDependencies, Files, InputFile } from '../../src/services/export/files';
 import { createMemoryInputFile, createMemoryOutputFile, type MemoryFile } from './memoryFiles';
+import type { ExportDependencies, Files, InputFile } from '../../src/services/export/files';
 
 /** The browser reads an object URL after the click that starts its download has returned. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -31,14 +31,34 @@ const pickFiles: Files['pickFiles'] = ({ allowsMultiple }) =>
     input.click();
   });
 
+export interface BrowserExportDependencies extends ExportDependencies {
+  /** Suspends the work at the `stepNumber`th step from now, so that its progress can be looked at. */
+  suspendAtStep: (stepNumber: number) => void;
+  resumeSteps: () => void;
+}
+
 /** A download stands in for the share sheet, and a file input for the document picker. */
-export function createBrowserExportDependencies(): ExportDependencies {
+export function createBrowserExportDependencies(): BrowserExportDependencies {
+  let remainingStepCount = Infinity;
+  let resumeStep: (() => void) | null = null;
   return {
     files: {
       pickFiles,
       createFile: (name) => createMemoryOutputFile(name, downloadFile),
       deleteTemporaryFiles: () => undefined,
     },
-    yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
+    yieldToEventLoop: () =>
+      new Promise((resolve) => {
+        remainingStepCount -= 1;
+        if (remainingStepCount > 0) setTimeout(resolve, 0);
+        else resumeStep = resolve;
+      }),
+    suspendAtStep(stepNumber) {
+      remainingStepCount = stepNumber;
+    },
+    resumeSteps() {
+      remainingStepCount = Infinity;
+      resumeStep?.();
+    },
   };
 }

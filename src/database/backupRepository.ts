@@ -1,5 +1,5 @@
-import type { LocalDate } from '../utils/localDate';
 import { getFirstRow, type SqlReader } from './sqlConnection';
+import type { LocalDate } from '../utils/localDate';
 
 /** Describes the finished trips. The dates are null when there is none. */
 export interface LogSummary {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TRIP_DISTANCE_M } from '../../constants/trips';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeProblem } from '../../services/export/describeProblem';
 import type { ImportResult } from '../../services/export/gpx/gpxBatchImport';
+import { spacing } from '../../theme/tokens';
 import { joinQuantity } from '../../utils/formatter';
 import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
@@ -69,7 +71,9 @@ export function ImportResultDialog({ result, onClose }: ImportResultDialogProps)
       {unlistedCount > 0 && (
         <AppText color="secondaryText">{t('data.import.moreFiles', { count: unlistedCount })}</AppText>
       )}
-      <Button label={t('common.done')} onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} style={refusedFiles.length > 0 && styles.buttonAfterFiles} />
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({ buttonAfterFiles: { marginTop: spacing.sm } });

@@ -52,6 +52,8 @@ export function useRestore(): RestoreFlow {
       const [file] = await exportService.pickFiles({ allowsMultiple: false });
       if (!file) return;
       const header = await trackProgress((options) => exportService.readBackupHeader(file, options));
+      // Asked before the preview, whose text depends on whether the log has a trip.
+      if (!(await confirmStopOpenTrip(t('data.restore.stopTrip')))) return;
       const { tripCount } = await getLogSummary(database);
       setPreview({ file, header, isLogEmpty: tripCount === 0 });
     });
@@ -60,6 +62,7 @@ export function useRestore(): RestoreFlow {
   function restoreFile(file: InputFile): void {
     closePreview();
     startOperation(async (trackProgress) => {
+      // A trip can start by itself while the preview is open.
       if (!(await confirmStopOpenTrip(t('data.restore.stopTrip')))) return;
       const result = await trackProgress((options) => exportService.restoreBackup(file, options));
       // The app-level dialog outlives onboarding, which ends as soon as a vehicle exists.

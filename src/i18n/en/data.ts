@@ -12,7 +12,7 @@ export const data = {
     backup: 'Making the backup',
     restore: 'Restoring',
     import: 'Importing',
-    hint: 'Keep Waymeter open until this has finished.',
+    hint: 'Keep Waymeter open meanwhile.',
     cancelling: 'Cancelling',
   },
   cancelled: 'Cancelled. Nothing was changed.',
@@ -29,7 +29,7 @@ export const data = {
     gpx: 'GPX track',
     gpxHint: 'For map and sports apps',
     csv: 'CSV table',
-    csvHint: 'Every point, for a spreadsheet',
+    csvHint: 'For spreadsheets',
   },
   mileage: {
     button: 'Share mileage report',
@@ -53,7 +53,7 @@ export const data = {
   },
   backup: {
     title: 'Back up',
-    subtitle: 'Trips, vehicles and settings in one file',
+    subtitle: 'Everything in one file',
     message: 'Save the file somewhere other than this phone. Anyone who has it can see where you have been.',
     openTrip: 'The trip being recorded is not included.',
     confirm: 'Make backup',
@@ -79,7 +79,7 @@ export const data = {
   },
   import: {
     title: 'Import GPX files',
-    subtitle: 'Tracks from other apps and devices',
+    subtitle: 'Tracks from other apps',
     message: 'Each track becomes a trip of the vehicle you choose. GPX 1.0 or 1.1, up to {{maxSizeMb}} MB a file.',
     confirm: 'Choose files',
     results: {

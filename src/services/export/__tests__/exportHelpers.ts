@@ -1,9 +1,8 @@
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
+import { listFinishedTrips } from '../../../../dev/node/listFinishedTrips';
 import { createTextFile } from '../../../../dev/simulation/sampleGpx';
 import { createMemoryInputFile, type MemoryFile } from '../../../../dev/standins/memoryFiles';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
-import { listFinishedTripIds } from '../../../database/backupRepository';
-import { getTrip } from '../../../database/tripRepository';
 import type { OperationOptions } from '../operation';
 import type { ShareableFile } from '../outputFile';
 
@@ -43,9 +42,8 @@ export function decodeText(file: MemoryFile) {
   return new TextDecoder().decode(file.bytes);
 }
 
-export async function listTrips({ services }: Phone) {
-  const tripIds = await listFinishedTripIds(services.database);
-  return Promise.all(tripIds.map(async (tripId) => (await getTrip(services.database, tripId))!));
+export function listTrips({ services }: Pick<Phone, 'services'>) {
+  return listFinishedTrips(services.database);
 }
 
 /** Returns the settings and every row of every table, staged trips included. */
