@@ -34,10 +34,8 @@ export const PLATFORM_SCENES: Scene[] = [
       });
       await drive(PERMISSION_POLL_S);
       await capture('foreground-only');
-      await press('Back');
-      await drive(ACCELERATION_S, { fixedSpeedKmh: 92 });
       await page.evaluate(() => preview.services.limiter.updateConfig({ alertType: 'flash' }));
-      // With the page's timers stopped, the flash stays lit.
+      // With the page's timers stopped, the flash stays lit. The Dashboard would not resize without them.
       await page.clock.install();
       await page.clock.pauseAt(Date.now() + 60_000);
       await page.evaluate(() => preview.services.limiter.testAlert());
