@@ -1,24 +1,8 @@
 import type { Trip } from './entities';
 import { createPlaceholders, getFirstRow, type SqlExecutor, type SqlReader } from './sqlConnection';
-import { getTripValues, parseTripRow, TRIP_COLUMNS, type TripRow } from './tripRow';
+import { getTripValues, parseTripRow, PROGRESS_COLUMN_NAMES, TRIP_COLUMNS, type TripRow } from './tripRow';
 
 export type TripDetails = Pick<Trip, 'title' | 'purpose' | 'note'>;
-
-const PROGRESS_COLUMN_NAMES = [
-  'endedAtMs',
-  'state',
-  'pauseReason',
-  'distanceM',
-  'movingTimeS',
-  'durationS',
-  'maxSpeedKmh',
-  'avgSpeedKmh',
-  'hadObd',
-  'fuelUsedL',
-  'fuelDistanceM',
-  'pointCount',
-  'routePreview',
-] as const satisfies (keyof TripRow)[];
 
 const PROGRESS_ASSIGNMENTS = PROGRESS_COLUMN_NAMES.map((name) => `${name} = excluded.${name}`).join(', ');
 

@@ -7,19 +7,11 @@ export type TripRow = Omit<Trip, 'isAutoStarted' | 'hadObd' | 'routePreview'> & 
   routePreview: string;
 };
 
-const TRIP_COLUMN_NAMES = [
-  'id',
-  'vehicleId',
-  'title',
-  'purpose',
-  'note',
-  'startedAtMs',
+/** The columns that change while a trip is recorded or imported. */
+export const PROGRESS_COLUMN_NAMES = [
   'endedAtMs',
-  'localStartDate',
-  'utcOffsetMinutes',
   'state',
   'pauseReason',
-  'isAutoStarted',
   'distanceM',
   'movingTimeS',
   'durationS',
@@ -30,6 +22,19 @@ const TRIP_COLUMN_NAMES = [
   'fuelDistanceM',
   'pointCount',
   'routePreview',
+] as const satisfies (keyof TripRow)[];
+
+const TRIP_COLUMN_NAMES = [
+  'id',
+  'vehicleId',
+  'title',
+  'purpose',
+  'note',
+  'startedAtMs',
+  'localStartDate',
+  'utcOffsetMinutes',
+  'isAutoStarted',
+  ...PROGRESS_COLUMN_NAMES,
 ] as const satisfies (keyof TripRow)[];
 
 export const TRIP_COLUMNS = TRIP_COLUMN_NAMES.join(', ');

@@ -1,4 +1,5 @@
 import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
+import { MS_PER_MINUTE } from '../../constants/units';
 import type { EngineSample } from '../../database/entities';
 import { computeImpliedSpeedKmh } from '../gps/fixMath';
 import type { AcceptedFix } from '../gps/speedFilter';
@@ -9,6 +10,9 @@ const TRIGGER_DURATION_MS = 10_000;
 /** Nothing is known about the speed during a longer gap, so the count starts again. */
 const MAX_TRIGGER_GAP_MS = 30_000;
 
+/** A vehicle that was stopped in a garage shows no standstill, only a long gap. */
+const STANDSTILL_GAP_MS = 10 * MS_PER_MINUTE;
+
 export interface SampledFix {
   fix: AcceptedFix;
   engineSample: EngineSample;
@@ -18,20 +22,22 @@ export interface AutoStartDetector {
   /** Returns the fixes that trigger a trip, oldest first, or none. */
   addFix: (sampledFix: SampledFix) => SampledFix[];
   /** Ignores fixes until one shows a standstill, so that Stop at speed does not start the next trip. */
-  waitForStandstill: () => void;
+  waitForStandstill: (timeMs: number) => void;
 }
 
 export function createAutoStartDetector(): AutoStartDetector {
   let run: SampledFix[] = [];
   let isWaitingForStandstill = false;
+  let lastEventTimeMs = 0;
 
   return {
     addFix(sampledFix) {
       const { fix } = sampledFix;
-      if (fix.speedKmh === 0) isWaitingForStandstill = false;
-      const previous = run.at(-1);
+      const intervalMs = fix.timeMs - lastEventTimeMs;
+      lastEventTimeMs = fix.timeMs;
+      if (fix.speedKmh === 0 || intervalMs >= STANDSTILL_GAP_MS) isWaitingForStandstill = false;
       const isFastEnough = fix.speedKmh > TRIGGER_SPEED_KMH;
-      if (!isFastEnough || (previous && fix.timeMs - previous.fix.timeMs > MAX_TRIGGER_GAP_MS)) run = [];
+      if (!isFastEnough || intervalMs > MAX_TRIGGER_GAP_MS) run = [];
       if (!isFastEnough || isWaitingForStandstill) return [];
 
       run.push(sampledFix);
@@ -42,8 +48,8 @@ export function createAutoStartDetector(): AutoStartDetector {
       run.shift();
       return [];
     },
-    waitForStandstill() {
-      run = [];
+    waitForStandstill(timeMs) {
+      lastEventTimeMs = timeMs;
       isWaitingForStandstill = true;
     },
   };

@@ -23,7 +23,7 @@ const MIN_UNEXPLAINED_PER_ACCURACY = 4;
 const MIN_UNEXPLAINED_DURATION_MS = MS_PER_MINUTE;
 
 /** Well beyond the jumps of a parked receiver, so it counts at once. */
-const CERTAIN_DISPLACEMENT_M = 250;
+const CERTAIN_DISPLACEMENT_M = 150;
 
 /** A receiver can repeat an old position for this long, and then catch up in one jump. */
 const MAX_POSITION_LAG_MS = MS_PER_MINUTE;
@@ -67,6 +67,12 @@ function isMovingStep(from: AcceptedFix, to: AcceptedFix): boolean {
   return isSignalGap(from, to) ? computeImpliedSpeedKmh(from, to) > MIN_MOVING_SPEED_KMH : to.speedKmh > 0;
 }
 
+function computeExplainedTravelM(from: AcceptedFix, to: AcceptedFix): number {
+  // A vehicle that lost the signal while moving can have had any speed during the gap.
+  if (isSignalGap(from, to) && from.speedKmh > 0) return computeDistanceM(from, to);
+  return computeTravelM((from.speedKmh + to.speedKmh) / 2, to.timeMs - from.timeMs);
+}
+
 function continuesMoving({ isMoving, lastFix }: DistanceMeter, fix: AcceptedFix): boolean {
   if (!isMoving) return false;
   if (isSignalGap(lastFix, fix) && computeDistanceM(lastFix, fix) >= MIN_UNEXPLAINED_DISPLACEMENT_M) return true;
@@ -91,8 +97,7 @@ export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step
   }
 
   const movingTimeMs = isMovingStep(lastFix, fix) ? intervalMs : 0;
-  const stepTravelM = computeTravelM((lastFix.speedKmh + fix.speedKmh) / 2, movingTimeMs);
-  const speedTravelM = movingTimeMs > 0 ? meter.speedTravelM + stepTravelM : 0;
+  const speedTravelM = movingTimeMs > 0 ? meter.speedTravelM + computeExplainedTravelM(lastFix, fix) : 0;
   const displacedSinceMs = isDisplaced(referenceFix, fix, chordM) ? (meter.displacedSinceMs ?? fix.timeMs) : null;
   const displacedDurationMs = fix.timeMs - (displacedSinceMs ?? fix.timeMs);
   const isFullChord = chordM >= Math.max(MIN_CHORD_M, MIN_CHORD_PER_ACCURACY * getAccuracyM(fix));

@@ -5,7 +5,7 @@ import { createFixFilter } from '../gps/fixFilter';
 import type { LocationFix } from '../gps/locationSource';
 import type { AcceptedFix } from '../gps/speedFilter';
 
-export interface TrackSummary extends TripFigures, Pick<Trip, 'startedAtMs' | 'pointCount' | 'routePreview'> {
+interface TrackSummary extends TripFigures, Pick<Trip, 'startedAtMs' | 'pointCount' | 'routePreview'> {
   endedAtMs: number;
 }
 

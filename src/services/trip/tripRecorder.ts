@@ -139,7 +139,7 @@ export function createTripRecorder(
   function closeByHand(): TripSession | null {
     const current = session;
     closeSession();
-    if (liveStore.getState().speedKmh !== 0) autoStartDetector.waitForStandstill();
+    if (liveStore.getState().speedKmh !== 0) autoStartDetector.waitForStandstill(steadyClock.getTimeMs());
     return current;
   }
 

@@ -20,7 +20,7 @@ export interface TripCheckpoint {
 }
 
 /** `points` are those that no earlier change has carried. */
-export type TripChange =
+type TripChange =
   | { kind: 'progress'; trip: Trip; points: TripPoint[]; checkpoint: TripCheckpoint }
   | { kind: 'finish'; trip: Trip; points: TripPoint[] }
   | { kind: 'discard'; trip: Trip; points: TripPoint[] };

@@ -142,6 +142,14 @@ describe('a signal gap', () => {
     });
   });
 
+  test('that begins just after pulling away counts although the speeds at its ends are low', async () => {
+    const app = await startTrip();
+    await app.drive(3.6, 3);
+    await app.driveWithoutSignal(18, 24);
+    await app.drive(3.6, 3);
+    expect((await app.saveTrip()).distanceM).toBeCloseTo(126, 0);
+  });
+
   test('of hours in a garage adds its displacement but no moving time', async () => {
     const app = await startTrip();
     await app.drive(18, 40);

@@ -202,6 +202,15 @@ describe('auto-start', () => {
     expect(app.getLiveState().trip).not.toBeNull();
   });
 
+  test('takes a long gap after a Stop in a garage as the standstill', async () => {
+    const app = await startAutoStartedTrip();
+    await app.waitSeconds(30);
+    await app.saveTrip();
+    await app.waitSeconds(HOUR_S);
+    await app.drive(36, 12);
+    expect(app.getLiveState().trip).not.toBeNull();
+  });
+
   test('discards a trip under 100 m silently', async () => {
     const app = await startRecording();
     await app.enableAutoStart();
