@@ -9,7 +9,7 @@ export const PLOT_WIDTH = 300;
 const GRAPH_CARD_WIDTH = 374;
 
 /** Jest has no layout engine, so views that measure themselves are given a size. */
-export async function layOutView(testId: string, width: number, height: number) {
+async function layOutView(testId: string, width: number, height: number) {
   const view = screen.queryByTestId(testId);
   if (view) await runInApp(() => fireEvent(view, 'layout', { nativeEvent: { layout: { width, height } } }));
 }

@@ -4,8 +4,6 @@ import { insertTripPoints } from '../../src/database/tripPointRepository';
 import { insertTrip } from '../../src/database/tripRepository';
 import type { ServiceContext } from '../../src/services/serviceContext';
 
-export { createFinishedTrip, createTripPoints };
-
 type FixtureContext = Pick<ServiceContext, 'database' | 'dataChanges' | 'liveStore' | 'createId'>;
 
 /** Inserts a finished trip of the active vehicle, with `points` if given, and announces the change. */

@@ -9,22 +9,27 @@ import { AppText } from '../AppText';
 import { StatRow, StatTile } from '../StatTile';
 import { SERIES_COLORS } from './seriesColors';
 
+/** In a narrower card, four values of the regular size would touch. */
+const MIN_REGULAR_CARD_WIDTH = 350;
+
 /** In proportion to the longest label or value of each column. */
 const COLUMN_FLEX: Record<SeriesName | 'position', number> = {
   speedKmh: 1,
   altM: 1,
   rpm: 1.15,
-  consumptionL100: 1.2,
-  position: 1,
+  consumptionL100: 1.35,
+  position: 1.05,
 };
 
 interface ComparisonReadoutProps {
   readings: { name: SeriesName; quantity: Quantity }[];
   position: Quantity | string;
+  cardWidth: number;
 }
 
-export function ComparisonReadout({ readings, position }: ComparisonReadoutProps): ReactElement {
+export function ComparisonReadout({ readings, position, cardWidth }: ComparisonReadoutProps): ReactElement {
   const { t } = useTranslation();
+  const variant = cardWidth < MIN_REGULAR_CARD_WIDTH ? 'numberSmall' : 'numberMedium';
   return (
     <StatRow>
       {readings.map(({ name, quantity }) => (
@@ -32,7 +37,7 @@ export function ComparisonReadout({ readings, position }: ComparisonReadoutProps
           key={name}
           label={t(`tripDetail.series.${name}`)}
           quantity={quantity}
-          variant="numberMedium"
+          variant={variant}
           color={SERIES_COLORS[name]}
           style={{ flex: COLUMN_FLEX[name] }}
         />
@@ -40,7 +45,7 @@ export function ComparisonReadout({ readings, position }: ComparisonReadoutProps
       <StatTile
         label={t('tripDetail.graph.at')}
         quantity={position}
-        variant="numberMedium"
+        variant={variant}
         style={{ flex: COLUMN_FLEX.position }}
       />
     </StatRow>

@@ -91,7 +91,7 @@ export function TripGraph({ trip, series, names, axis, cardWidth, cursorStore }:
       {singleSummary ? (
         <GraphTitle title={singleSummary.name} detail={cursorText ?? singleSummary.range} />
       ) : (
-        <ComparisonReadout readings={readings} position={position} />
+        <ComparisonReadout readings={readings} position={position} cardWidth={cardWidth} />
       )}
       <View>
         <View style={styles.plotRow}>

@@ -5,7 +5,7 @@ import type { GraphAxis } from './graphGeometry';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/units';
 import type { Trip } from '../../database/entities';
 import type { SeriesName, TripSample } from '../../database/tripSeriesRepository';
-import { formatTripDistance } from '../../services/history/historyLabels';
+import { formatTileTime, formatTripDistance } from '../../services/history/historyLabels';
 import type { LineRuns } from '../../services/history/tripSeries';
 import { joinQuantity, MISSING_VALUE, type Formatter, type Quantity } from '../../utils/formatter';
 
@@ -28,7 +28,7 @@ export function createPositionFormat(
 ): FormatPosition {
   if (axis === 'distanceM') return (distanceM) => formatTripDistance(formatter, distanceM);
   if (end - start >= MIN_CLOCK_AXIS_MS && end - start < MAX_CLOCK_AXIS_MS) {
-    return (timeMs) => formatter.formatTime(timeMs, trip.utcOffsetMinutes);
+    return (timeMs) => formatTileTime(formatter, timeMs, trip.utcOffsetMinutes);
   }
   return (timeMs) => formatter.formatStopwatch((timeMs - start) / MS_PER_SECOND);
 }

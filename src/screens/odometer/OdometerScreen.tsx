@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PeriodCard } from './PeriodCard';
 import { VehicleTotalsCard } from './VehicleTotalsCard';
@@ -9,14 +10,17 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { VehicleFilterChips } from '../../components/VehicleFilterChips';
+import { useIsCompactLandscape } from '../../hooks/useIsCompactLandscape';
 import { useToday } from '../../hooks/useToday';
 import { usePeriodTotals, useTripLogOverview } from '../../hooks/useTripLog';
 import { useVehicleFilter } from '../../hooks/useVehicleFilter';
 import { containsDate, getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../services/history/periods';
+import { spacing } from '../../theme/tokens';
 import type { LocalDate } from '../../utils/localDate';
 
 export function OdometerScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLandscape = useIsCompactLandscape();
   const today = useToday();
   const [vehicleFilter, setVehicleFilter] = useVehicleFilter();
   const [kind, setKind] = useState<PeriodKind>('week');
@@ -31,16 +35,22 @@ export function OdometerScreen(): ReactElement {
     setSelectedDate(containsDate(period, today) ? null : period.firstDate);
   }
 
+  // In landscape the control moves into the header, which leaves room for the total.
+  const periodControl = (
+    <SegmentedControl
+      label={t('odometer.period')}
+      segments={PERIOD_KINDS.map((value) => ({ value, label: t(`odometer.periods.${value}`) }))}
+      value={kind}
+      onValueChange={setKind}
+      style={isLandscape && styles.headerControl}
+    />
+  );
+
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Odometer')} />
+      <TabHeader title={t('common.tabs.Odometer')} actions={isLandscape && periodControl} />
       <ScreenScrollView>
-        <SegmentedControl
-          label={t('odometer.period')}
-          segments={PERIOD_KINDS.map((value) => ({ value, label: t(`odometer.periods.${value}`) }))}
-          value={kind}
-          onValueChange={setKind}
-        />
+        {!isLandscape && periodControl}
         <VehicleFilterChips filter={vehicleFilter} onFilterChange={setVehicleFilter} />
         {query.isPending && <LoadingState />}
         {query.isError && <LoadFailedState onRetry={query.refetch} />}
@@ -61,3 +71,7 @@ export function OdometerScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerControl: { width: 360, marginRight: spacing.md },
+});

@@ -17,6 +17,13 @@ export function formatTripDistance(formatter: Formatter, distanceM: number): Qua
   return formatter.formatDistance(distanceM, distanceM > 0 && distanceM < SHORT_DISTANCE_M ? 2 : 1);
 }
 
+/** Sets "AM" or "PM" apart as a unit, so that the time fits a tile. */
+export function formatTileTime(formatter: Formatter, timeMs: number, utcOffsetMinutes: number): Quantity | string {
+  const text = formatter.formatTime(timeMs, utcOffsetMinutes);
+  const [, value, unit] = /^([\d:.]+)\s(.+)$/.exec(text) ?? [];
+  return value && unit ? { value, unit } : text;
+}
+
 /** The year is shown only for a date outside the current one. */
 function getYearOption(date: LocalDate, today: LocalDate): Intl.DateTimeFormatOptions {
   return containsDate(getPeriod('year', today), date) ? {} : { year: 'numeric' };
