@@ -26,7 +26,7 @@ export interface ScriptedAdapterOptions extends Pick<Elm327Options, 'multiPid'> 
 }
 
 /** An ELM327 with fixed values, whose replies a test can replace at any time, and which records what it receives. */
-export function createScriptedAdapter(timeSource: TimeSource, options: ScriptedAdapterOptions = {}) {
+function createScriptedAdapter(timeSource: TimeSource, options: ScriptedAdapterOptions = {}) {
   const adapter = {
     /** Null while the ignition is off. */
     pids: (options.pids ?? PETROL_CAR_PIDS) as PidData | null,

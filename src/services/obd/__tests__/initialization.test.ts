@@ -82,6 +82,11 @@ test.each([
   expect(obd.getEngineSample()).toMatchObject(PETROL_CAR_READINGS);
 });
 
+test('no value is requested while the reply to ATDPN may still be in flight', async () => {
+  const { adapter } = await startLiveSession({ script: (command) => (command === 'ATDPN' ? 'OK\r\r>' : undefined) });
+  expect(adapter.commands[adapter.commands.indexOf('ATDPN') + 1]).toBe('0100');
+});
+
 test('a K-line vehicle is never sent a multi-PID request', async () => {
   const { adapter } = await startLiveSession({ script: (command) => (command === 'ATDPN' ? 'A3\r\r>' : undefined) });
 

@@ -74,7 +74,8 @@ export async function discoverVehicle(
 
   const supportedPids = await readSupportedPids();
   const protocol = await channel.request(DESCRIBE_PROTOCOL_COMMAND);
-  if (protocol.outcome === 'timeout') await resynchronize(channel, waitUntilDue);
+  // The real reply may still be in flight, and its two characters are valid hexadecimal data.
+  if (protocol.outcome !== 'protocol') await resynchronize(channel, waitUntilDue);
   return {
     supportedPids,
     reportedFuel: await readFuel(supportedPids),

@@ -20,7 +20,7 @@ export type SessionEvent =
   | { type: 'reply'; values: PidValues; refusedNames: PidName[]; capabilities: VehicleCapabilities };
 
 /** Outlives a connection. */
-export interface AdapterQuirks {
+interface AdapterQuirks {
   /** Some clones restart or drop the link on a multi-PID request; another probe would do the same. */
   failsOnMultiPid: boolean;
 }
