@@ -18,7 +18,7 @@ interface Progress {
 }
 
 /** Shows the progress dialog while `operation` runs. */
-export type TrackProgress = <Result>(operation: (options: OperationOptions) => Promise<Result>) => Promise<Result>;
+type TrackProgress = <Result>(operation: (options: OperationOptions) => Promise<Result>) => Promise<Result>;
 
 export interface FileOperation {
   /** Runs `steps`, and tells the user when they fail or are cancelled. */

@@ -25,7 +25,7 @@ const TRIP_WRITERS = { gpx: writeTripGpx, csv: writeTripCsv };
 
 export type TripFileFormat = keyof typeof TRIP_WRITERS;
 
-export interface MileageFilter {
+interface MileageFilter {
   vehicle: VehicleFilter;
   dateRange: DateRange;
 }

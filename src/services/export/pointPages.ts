@@ -3,7 +3,7 @@ import type { SqlReader } from '../../database/sqlConnection';
 import { listTripPoints } from '../../database/tripPointRepository';
 
 /** The work between two yields. It bounds both the memory in use and the delay of a location event. */
-export const POINTS_PER_STEP = 500;
+const POINTS_PER_STEP = 500;
 
 /** Passes the trip's points to `handlePage` in order, one page at a time, with the fraction of the trip read so far. */
 export async function forEachPointPage(

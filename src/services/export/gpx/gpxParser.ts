@@ -12,7 +12,7 @@ export interface GpxPoint {
   fields: GpxFields;
 }
 
-export type GpxEvent =
+type GpxEvent =
   | { kind: 'point'; point: GpxPoint }
   | { kind: 'trackEnd'; fields: GpxFields }
   | { kind: 'segmentEnd' | 'route' | 'waypoint' };
