@@ -54,7 +54,7 @@ function getLeg(route: Route, legIndex: number): RouteLeg {
 
 function getRouteSpeedMps(leg: RouteLeg, state: DriveState): number {
   if (state.remainingStopS > 0) return 0;
-  const trafficFactor = 1 + 0.05 * Math.sin(state.distanceM / 170) + 0.03 * Math.sin(state.distanceM / 61);
+  const trafficFactor = 1 + 0.06 * Math.sin(state.distanceM / 640) + 0.015 * Math.sin(state.distanceM / 170);
   const cruiseSpeedMps = (leg.speedKmh / KMH_PER_MPS) * trafficFactor;
   if (leg.stopS === 0) return cruiseSpeedMps;
   return Math.min(

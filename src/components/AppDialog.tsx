@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useTranslation } from 'react-i18next';
 
-import { radius, spacing } from '../theme/tokens';
+import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 
@@ -14,13 +15,16 @@ interface AppDialogProps {
   message?: string;
   /** Called for a tap outside and for Android's back button. Without it, neither closes the dialog. */
   onDismiss?: () => void;
-  children: ReactNode;
+  /** Buttons, the main one first. They stay visible while the content scrolls. */
+  actions?: ReactNode;
+  children?: ReactNode;
 }
 
 /** A modal card, open while it is mounted. Its content renders outside the screen: `useNavigation` is not available in it. */
-export function AppDialog({ title, message, onDismiss, children }: AppDialogProps): ReactElement {
+export function AppDialog({ title, message, onDismiss, actions, children }: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsCompactLandscape();
   return (
     <Portal>
       <Modal
@@ -29,7 +33,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.overlay}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, isWide && styles.wideDialog]}
       >
         <ScrollView
           role="dialog"
@@ -47,6 +51,7 @@ export function AppDialog({ title, message, onDismiss, children }: AppDialogProp
           )}
           {children}
         </ScrollView>
+        <View style={[styles.actions, isWide && styles.actionRow]}>{actions}</View>
       </Modal>
     </Portal>
   );
@@ -63,6 +68,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
-  message: { marginBottom: spacing.sm },
+  wideDialog: { maxWidth: MAX_CONTENT_WIDTH },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: 0 },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  message: { marginBottom: spacing.xs },
 }));

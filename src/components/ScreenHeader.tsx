@@ -25,11 +25,17 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
   );
 }
 
-export function StackHeader({ title, subtitle, actions }: TabHeaderProps & { subtitle?: string }): ReactElement {
+interface StackHeaderProps extends TabHeaderProps {
+  subtitle?: string;
+  /** For a screen whose content is wider than the centered column. */
+  isFullWidth?: boolean;
+}
+
+export function StackHeader({ title, subtitle, actions, isFullWidth }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isFullWidth && styles.fullWidth]}>
       <IconButton
         icon="arrow-left"
         label={t('common.back')}
@@ -53,6 +59,7 @@ export function StackHeader({ title, subtitle, actions }: TabHeaderProps & { sub
 
 const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE + spacing.md },
+  fullWidth: { maxWidth: '100%' },
   text: { flex: 1 },
   // The negative margins align the icons, rather than their touch targets, with the content's edges.
   backButton: { marginLeft: -spacing.md },

@@ -22,3 +22,7 @@ export function getDefaultUnits(locale: Locale): UnitSettings {
   if (UK_UNIT_REGIONS.includes(regionCode)) return { unit: 'mph', consumptionUnit: 'mpgUk', temperatureUnit };
   return { unit: 'kmh', consumptionUnit: 'l100km', temperatureUnit };
 }
+
+export function usesDecimalComma(languageTag: string): boolean {
+  return (0.5).toLocaleString(languageTag).includes(',');
+}

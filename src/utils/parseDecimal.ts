@@ -1,3 +1,5 @@
+import { usesDecimalComma } from './locale';
+
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
@@ -8,12 +10,12 @@ const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
  */
 export function parseDecimal(text: string, languageTag: string): number | null {
   const compactText = text.replace(/[\s'’]/g, '');
-  const usesDecimalComma = (0.5).toLocaleString(languageTag).includes(',');
+  const isDecimalComma = usesDecimalComma(languageTag);
   const isPlain = PLAIN_NUMBER.test(compactText);
-  if (COMMA_GROUPED_NUMBER.test(compactText) && !(isPlain && usesDecimalComma)) {
+  if (COMMA_GROUPED_NUMBER.test(compactText) && !(isPlain && isDecimalComma)) {
     return Number(compactText.replace(/,/g, ''));
   }
-  if (POINT_GROUPED_NUMBER.test(compactText) && !(isPlain && !usesDecimalComma)) {
+  if (POINT_GROUPED_NUMBER.test(compactText) && !(isPlain && !isDecimalComma)) {
     return Number(compactText.replace(/\./g, '').replace(',', '.'));
   }
   return isPlain ? Number(compactText.replace(',', '.')) : null;

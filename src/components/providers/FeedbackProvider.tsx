@@ -43,21 +43,28 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     <FeedbackContext value={feedback}>
       {children}
       {dialog && (
-        <AppDialog title={dialog.title} message={dialog.message} onDismiss={() => dialog.onClose(null)}>
-          {dialog.actions.map((action, index) => (
-            <Button
-              key={action.choice}
-              label={action.label}
-              variant={action.variant}
-              onPress={() => dialog.onClose(index)}
-            />
-          ))}
-          <Button
-            label={dialog.dismissLabel}
-            variant={dialog.actions.length > 0 ? 'text' : 'primary'}
-            onPress={() => dialog.onClose(null)}
-          />
-        </AppDialog>
+        <AppDialog
+          title={dialog.title}
+          message={dialog.message}
+          onDismiss={() => dialog.onClose(null)}
+          actions={
+            <>
+              {dialog.actions.map((action, index) => (
+                <Button
+                  key={action.choice}
+                  label={action.label}
+                  variant={action.variant}
+                  onPress={() => dialog.onClose(index)}
+                />
+              ))}
+              <Button
+                label={dialog.dismissLabel}
+                variant={dialog.actions.length > 0 ? 'text' : 'primary'}
+                onPress={() => dialog.onClose(null)}
+              />
+            </>
+          }
+        />
       )}
       {message !== null && (
         <Portal>

@@ -52,7 +52,11 @@ export function VehicleSwitcher(): ReactElement {
         <Icon name="chevron-down" color="secondaryText" size={18} />
       </Touchable>
       {isOpen && (
-        <AppDialog title={t('dashboard.vehicles.title')} onDismiss={() => setIsOpen(false)}>
+        <AppDialog
+          title={t('dashboard.vehicles.title')}
+          onDismiss={() => setIsOpen(false)}
+          actions={<Button label={t('common.close')} variant="text" onPress={() => setIsOpen(false)} />}
+        >
           <ListCard>
             {vehicles.map((vehicle) => (
               <RadioRow
@@ -66,7 +70,6 @@ export function VehicleSwitcher(): ReactElement {
             ))}
             <ListRow icon="plus" iconColor="secondary" title={t('dashboard.vehicles.add')} onPress={openVehicleForm} />
           </ListCard>
-          <Button label={t('common.close')} variant="text" onPress={() => setIsOpen(false)} />
         </AppDialog>
       )}
     </>
