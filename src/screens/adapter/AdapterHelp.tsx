@@ -57,7 +57,11 @@ export function AdapterHelp(): ReactElement {
 function HelpDialog({ topic, onDismiss }: { topic: Topic; onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <AppDialog title={t(`adapter.help.${topic}.title`)} onDismiss={onDismiss}>
+    <AppDialog
+      title={t(`adapter.help.${topic}.title`)}
+      onDismiss={onDismiss}
+      actions={<Button variant="secondary" label={t('common.done')} onPress={onDismiss} />}
+    >
       {TOPICS[topic].map(({ icon, key }) => (
         <View key={key} style={styles.item}>
           <IconDisc name={icon} color="secondary" />
@@ -69,7 +73,6 @@ function HelpDialog({ topic, onDismiss }: { topic: Topic; onDismiss: () => void 
           </View>
         </View>
       ))}
-      <Button variant="secondary" label={t('common.done')} onPress={onDismiss} />
     </AppDialog>
   );
 }

@@ -43,6 +43,7 @@ export function AccuracyFilterRow(): ReactElement {
           title={t('settings.accuracy.title')}
           message={t('settings.accuracy.message')}
           onDismiss={closeDialog}
+          actions={<Button variant="text" label={t('common.cancel')} onPress={closeDialog} />}
         >
           <ListCard role="radiogroup" aria-label={t('settings.accuracy.title')}>
             {ACCURACY_LEVELS.map(({ name, accuracyM }) => (
@@ -55,7 +56,6 @@ export function AccuracyFilterRow(): ReactElement {
               />
             ))}
           </ListCard>
-          <Button variant="text" label={t('common.cancel')} onPress={closeDialog} />
         </AppDialog>
       )}
     </>

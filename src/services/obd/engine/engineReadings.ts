@@ -7,6 +7,7 @@ import {
   type EngineSettings,
   type VehicleCapabilities,
 } from './fuelRate';
+import { MIN_CONSUMPTION_SPEED_KMH } from '../../../constants/trips';
 import type { EngineSample } from '../../../database/entities';
 import { DIRECT_READINGS, type FuelSource, type ObdStore, type ReadingName } from '../../../store/obdStore';
 import { createEmitter, type Unsubscribe } from '../../../utils/emitter';
@@ -15,8 +16,6 @@ import type { ServiceContext } from '../../serviceContext';
 import { PID_NAMES, type PidName, type PidValues } from '../protocol/pids';
 
 const READING_LIFETIME_MS = 5000;
-/** Toward a standstill, consumption per distance grows without bound. */
-const MIN_SPEED_FOR_CONSUMPTION_KMH = 5;
 const UNKNOWN_ENGINE: EngineSettings = { fuelType: null, engineDisplacementL: null };
 
 export type ReadingUpdate = Partial<Record<ReadingName, number>>;
@@ -47,7 +46,7 @@ export function createEngineReadings({ clock, liveStore }: ServiceContext, store
 
     const { speedKmh } = liveStore.getState();
     const consumptionLph = computeFuelRateLph(values, fuelSource, getSettings());
-    const isMoving = speedKmh !== null && speedKmh > MIN_SPEED_FOR_CONSUMPTION_KMH;
+    const isMoving = speedKmh !== null && speedKmh > MIN_CONSUMPTION_SPEED_KMH;
     return {
       rpm: values.rpm ?? null,
       loadPct: values.loadPct ?? null,
