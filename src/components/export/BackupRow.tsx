@@ -43,10 +43,14 @@ export function BackupRow(): ReactElement {
           title={t('data.backup.title')}
           message={[t('data.backup.message'), ...(hasOpenTrip ? [t('data.backup.openTrip')] : [])].join(' ')}
           onDismiss={closeDialog}
+          actions={
+            <>
+              <Button label={t('data.backup.confirm')} icon="share-variant" onPress={shareBackup} />
+              <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
+            </>
+          }
         >
           <BackupContents log={log} vehicles={vehicles} />
-          <Button label={t('data.backup.confirm')} icon="share-variant" onPress={shareBackup} />
-          <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
         </AppDialog>
       )}
       {progressDialog}

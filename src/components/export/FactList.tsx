@@ -15,7 +15,7 @@ export interface Fact {
 /** A table of labelled values, for a dialog. */
 export function FactList({ facts }: { facts: Fact[] }): ReactElement {
   return (
-    <ListCard style={styles.card}>
+    <ListCard>
       {facts.map(({ icon, label, value }) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.row}>
           <Icon name={icon} color="secondaryText" size={18} />
@@ -32,8 +32,14 @@ export function FactList({ facts }: { facts: Fact[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 40,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   label: { maxWidth: '70%' },
   value: { flex: 1, textAlign: 'right' },
 });

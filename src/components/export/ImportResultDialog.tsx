@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { MIN_TRIP_DISTANCE_M } from '../../constants/trips';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeProblem } from '../../services/export/describeProblem';
 import type { ImportResult } from '../../services/export/gpx/gpxBatchImport';
-import { spacing } from '../../theme/tokens';
 import { joinQuantity } from '../../utils/formatter';
 import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
@@ -57,6 +55,7 @@ export function ImportResultDialog({ result, onClose }: ImportResultDialogProps)
       title={t(`data.import.results.${resultKind}.title`)}
       message={t(`data.import.results.${resultKind}.message`)}
       onDismiss={onClose}
+      actions={<Button label={t('common.done')} onPress={onClose} />}
     >
       {resultKind !== 'refused' && <FactList facts={facts} />}
       {refusedFiles.slice(0, MAX_LISTED_FILE_COUNT).map(({ fileName, problem }, index) => (
@@ -71,9 +70,6 @@ export function ImportResultDialog({ result, onClose }: ImportResultDialogProps)
       {unlistedCount > 0 && (
         <AppText color="secondaryText">{t('data.import.moreFiles', { count: unlistedCount })}</AppText>
       )}
-      <Button label={t('common.done')} onPress={onClose} style={refusedFiles.length > 0 && styles.buttonAfterFiles} />
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({ buttonAfterFiles: { marginTop: spacing.sm } });

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Vehicle } from '../../database/entities';
 import { useServices } from '../../hooks/useServices';
 import { useActiveVehicle, useVehicles } from '../../hooks/useVehicles';
 import type { ImportResult } from '../../services/export/gpx/gpxBatchImport';
 import { MAX_GPX_SIZE_MB } from '../../services/export/gpx/gpxImport';
-import { spacing } from '../../theme/tokens';
 import { AppDialog } from '../AppDialog';
 import { Button } from '../Button';
 import { ListCard } from '../Card';
@@ -47,8 +45,14 @@ export function ImportRow(): ReactElement {
           title={t('data.import.title')}
           message={t('data.import.message', { maxSizeMb: MAX_GPX_SIZE_MB })}
           onDismiss={closeDialog}
+          actions={
+            <>
+              <Button label={t('data.import.confirm')} onPress={() => importFiles(selectedVehicle)} />
+              <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
+            </>
+          }
         >
-          <ListCard role="radiogroup" aria-label={t('data.summary.vehicles')} style={styles.vehicles}>
+          <ListCard role="radiogroup" aria-label={t('data.summary.vehicles')}>
             {vehicles.map((vehicle) => (
               <RadioRow
                 key={vehicle.id}
@@ -59,8 +63,6 @@ export function ImportRow(): ReactElement {
               />
             ))}
           </ListCard>
-          <Button label={t('data.import.confirm')} onPress={() => importFiles(selectedVehicle)} />
-          <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
         </AppDialog>
       )}
       {progressDialog}
@@ -68,5 +70,3 @@ export function ImportRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ vehicles: { marginBottom: spacing.sm } });

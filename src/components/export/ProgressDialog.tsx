@@ -25,7 +25,18 @@ export function ProgressDialog({ title, percent, isCancelling, onCancel }: Progr
   // The system suspends the work when the screen locks.
   useKeepAwake('fileOperation', { suppressDeactivateWarnings: true });
   return (
-    <AppDialog title={title} message={t('data.progress.hint')}>
+    <AppDialog
+      title={title}
+      message={t('data.progress.hint')}
+      actions={
+        <Button
+          label={t(isCancelling ? 'data.progress.cancelling' : 'common.cancel')}
+          variant="secondary"
+          isBusy={isCancelling}
+          onPress={onCancel}
+        />
+      }
+    >
       <View
         accessible
         role="progressbar"
@@ -40,18 +51,12 @@ export function ProgressDialog({ title, percent, isCancelling, onCancel }: Progr
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
       </View>
-      <Button
-        label={t(isCancelling ? 'data.progress.cancelling' : 'common.cancel')}
-        variant="secondary"
-        isBusy={isCancelling}
-        onPress={onCancel}
-      />
     </AppDialog>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  progress: { gap: spacing.sm, marginBottom: spacing.lg },
+  progress: { gap: spacing.sm, marginBottom: spacing.sm },
   track: { height: spacing.sm, borderRadius: radius.round, backgroundColor: colors.outline },
   bar: { height: '100%', minWidth: spacing.sm, borderRadius: radius.round, backgroundColor: colors.primary },
 }));

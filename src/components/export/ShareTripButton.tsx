@@ -29,7 +29,12 @@ export function ShareTripButton({ tripId }: { tripId: string }): ReactElement {
     <>
       <IconButton icon="share-variant" label={t('data.share.title')} onPress={() => setIsChoosingFormat(true)} />
       {isChoosingFormat && (
-        <AppDialog title={t('data.share.title')} message={t('data.share.message')} onDismiss={closeDialog}>
+        <AppDialog
+          title={t('data.share.title')}
+          message={t('data.share.message')}
+          onDismiss={closeDialog}
+          actions={<Button label={t('common.cancel')} variant="text" onPress={closeDialog} />}
+        >
           <ListCard>
             <ListRow
               icon="map-marker-path"
@@ -45,7 +50,6 @@ export function ShareTripButton({ tripId }: { tripId: string }): ReactElement {
               onPress={() => shareTrip('csv')}
             />
           </ListCard>
-          <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
         </AppDialog>
       )}
       {progressDialog}

@@ -79,14 +79,18 @@ export function useRestore(): RestoreFlow {
       title={t('data.restore.previewTitle')}
       message={t(preview.isLogEmpty ? 'data.restore.intoEmptyLog' : 'data.restore.intoExistingLog')}
       onDismiss={closePreview}
+      actions={
+        <>
+          <Button label={t('data.restore.confirm')} onPress={() => restoreFile(preview.file)} />
+          <Button label={t('common.cancel')} variant="text" onPress={closePreview} />
+        </>
+      }
     >
       <BackupContents
         log={log}
         vehicles={vehicles}
         createdOn={getLocalDate(createdAtMs, clock.getUtcOffsetMinutes(createdAtMs))}
       />
-      <Button label={t('data.restore.confirm')} onPress={() => restoreFile(preview.file)} />
-      <Button label={t('common.cancel')} variant="text" onPress={closePreview} />
     </AppDialog>
   );
   return { chooseBackup, dialog };

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import type { Locale } from '../../../utils/locale';
+import { usesDecimalComma, type Locale } from '../../../utils/locale';
 
 /** Without it, Excel decodes the file with the system's legacy code page. */
 export const BYTE_ORDER_MARK = '\uFEFF';
@@ -26,12 +26,12 @@ export function escapeFormula(text: string): string {
 }
 
 export function createCsvFormat({ languageTag, regionCode }: Locale): CsvFormat {
-  const usesDecimalComma = new Intl.NumberFormat(languageTag).format(0.5).includes(',');
-  const delimiter = usesDecimalComma || SEMICOLON_REGIONS.includes(regionCode ?? '') ? ';' : ',';
+  const hasDecimalComma = usesDecimalComma(languageTag);
+  const delimiter = hasDecimalComma || SEMICOLON_REGIONS.includes(regionCode ?? '') ? ';' : ',';
   return {
     formatNumber(value, fractionDigits) {
       const text = value?.toFixed(fractionDigits) ?? '';
-      return usesDecimalComma ? text.replace('.', ',') : text;
+      return hasDecimalComma ? text.replace('.', ',') : text;
     },
     formatRows: (rows) =>
       unparse(rows, {
