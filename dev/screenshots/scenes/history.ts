@@ -103,7 +103,7 @@ export const HISTORY_SCENES: Scene[] = [
       await capture('detail-style');
       await press('More actions');
       await capture('detail-menu');
-      await press('Delete trip', 'menuitem');
+      await press('Delete trip');
       await capture('detail-delete');
       await press('Cancel');
       await press(/^Business, Site visit/);

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Menu } from 'react-native-paper';
 
 import { useConfirmTripDeletion } from './useConfirmTripDeletion';
 import { useVehicleName } from './useVehicleName';
+import { AppDialog } from '../../components/AppDialog';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
 import { ShareTripButton } from '../../components/export/ShareTripButton';
 import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
 import { StackHeader } from '../../components/ScreenHeader';
 import type { Trip } from '../../database/entities';
 import { useLabelContext } from '../../hooks/useLabelContext';
 import { formatDayLabel } from '../../services/history/historyLabels';
-import { radius } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useAppTheme';
 
 export function TripHeader({ trip, isFullWidth }: { trip: Trip; isFullWidth: boolean }): ReactElement {
   const labelContext = useLabelContext();
@@ -41,35 +42,36 @@ export function TripHeader({ trip, isFullWidth }: { trip: Trip; isFullWidth: boo
 function TripMenu({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   const confirmDeletion = useConfirmTripDeletion(() => navigation.goBack());
   const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = (): void => setIsOpen(false);
 
   function editTrip(): void {
-    setIsOpen(false);
+    closeMenu();
     navigation.navigate('TripEdit', { tripId: trip.id });
   }
 
   function requestDeletion(): void {
-    setIsOpen(false);
+    closeMenu();
     void confirmDeletion(trip);
   }
 
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      overlayAccessibilityLabel={t('common.close')}
-      anchor={<IconButton icon="dots-vertical" label={t('tripDetail.menu')} onPress={() => setIsOpen(true)} />}
-      anchorPosition="bottom"
-      contentStyle={styles.menu}
-    >
-      <Menu.Item leadingIcon="pencil-outline" title={t('tripDetail.edit')} onPress={editTrip} />
-      <Menu.Item leadingIcon="delete-outline" title={t('trips.delete.action')} onPress={requestDeletion} />
-    </Menu>
+    <>
+      <IconButton icon="dots-vertical" label={t('tripDetail.menu')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <AppDialog
+          title={trip.title}
+          onDismiss={closeMenu}
+          actions={<Button label={t('common.cancel')} variant="text" onPress={closeMenu} />}
+        >
+          <ListCard>
+            {/* In the second row, a double tap would land on the confirmation's Delete button. */}
+            <ListRow icon="delete" iconColor="error" title={t('trips.delete.action')} onPress={requestDeletion} />
+            <ListRow icon="pencil" title={t('tripDetail.edit')} onPress={editTrip} />
+          </ListCard>
+        </AppDialog>
+      )}
+    </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  menu: { borderRadius: radius.button, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-}));

@@ -112,7 +112,7 @@ test('deleting from the menu returns to the log', async () => {
   await openDetail();
 
   await press('More actions');
-  await press('Delete trip', 'menuitem');
+  await press('Delete trip');
   await press('Delete');
 
   expect(screen.getByText('No trips yet — start one from the dashboard.')).toBeOnTheScreen();

@@ -70,3 +70,13 @@ test('a failed save is reported and keeps the text', async () => {
   expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
 });
+
+test("Trip detail's menu opens the form", async () => {
+  await renderApp({ prepare: insertFinishedTrip });
+  await openTrip('Morning drive');
+
+  await press('More actions');
+  await press('Rename or add a note');
+
+  expect(screen.getByDisplayValue('Morning drive')).toBeOnTheScreen();
+});
