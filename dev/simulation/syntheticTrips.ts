@@ -1,5 +1,5 @@
 import { KMH_PER_MPS, MS_PER_SECOND } from '../../src/constants/units';
-import type { Trip, TripPoint } from '../../src/database/entities';
+import { NO_ENGINE_SAMPLE, type Trip, type TripPoint } from '../../src/database/entities';
 import { getLocalDate } from '../../src/utils/localDate';
 
 /** Monday 4 January 2027, 07:00 UTC. */
@@ -57,13 +57,7 @@ export function createTripPoints(
       speedKmh,
       accuracyM: 5,
       distanceM,
-      rpm: null,
-      loadPct: null,
-      coolantC: null,
-      oilC: null,
-      fuelLevelPct: null,
-      consumptionLph: null,
-      consumptionL100: null,
+      ...NO_ENGINE_SAMPLE,
       ...overrides,
     };
   });

@@ -104,6 +104,16 @@ export interface EngineSample {
   consumptionL100: number | null;
 }
 
+export const NO_ENGINE_SAMPLE: EngineSample = {
+  rpm: null,
+  loadPct: null,
+  coolantC: null,
+  oilC: null,
+  fuelLevelPct: null,
+  consumptionLph: null,
+  consumptionL100: null,
+};
+
 export interface TripPoint extends Coordinate, EngineSample {
   /** Consecutive from 0 within the trip. */
   pointIndex: number;

@@ -1,9 +1,10 @@
 import { subscribeWithSelector } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-import type { Store } from './store';
 import type { AdapterAddress } from '../database/adapterRepository';
-import type { EngineSample } from '../database/entities';
+import { NO_ENGINE_SAMPLE, type EngineSample } from '../database/entities';
+
+import type { Store } from './store';
 
 export type ObdStatus = 'disconnected' | 'connecting' | 'initialising' | 'live' | 'error';
 
@@ -51,15 +52,7 @@ export function createObdStore(): ObdStore {
     failure: null,
     adapter: null,
     isAdapterRemembered: false,
-    readings: {
-      rpm: null,
-      loadPct: null,
-      coolantC: null,
-      oilC: null,
-      fuelLevelPct: null,
-      consumptionLph: null,
-      consumptionL100: null,
-    },
+    readings: NO_ENGINE_SAMPLE,
     supportedReadings: [],
     fuelSource: 'notReported',
   };

@@ -1,5 +1,7 @@
 import type { ConsumptionUnit, SpeedUnit, TemperatureUnit } from '../constants/units';
 
+import { roundTo } from './round';
+
 const UNITS_PER_KILOMETER: Record<SpeedUnit, number> = { kmh: 1, mph: 0.621371, kn: 0.539957 };
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_FOOT = 0.3048;
@@ -19,8 +21,7 @@ export function getSpeedFractionDigits(unit: SpeedUnit): number {
 
 /** Returns the number that the gauge shows for `speedKmh`: converted to `unit` and rounded to its precision. */
 export function getDisplayedSpeed(speedKmh: number, unit: SpeedUnit): number {
-  const factor = 10 ** getSpeedFractionDigits(unit);
-  return Math.round(convertSpeedFromKmh(speedKmh, unit) * factor) / factor;
+  return roundTo(convertSpeedFromKmh(speedKmh, unit), getSpeedFractionDigits(unit));
 }
 
 /** Converts to kilometers, miles or nautical miles, following the speed `unit`. */

@@ -1,8 +1,10 @@
+import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
+import { KMH_PER_MPS, MS_PER_SECOND } from '../../constants/units';
+import { roundTo } from '../../utils/round';
+
 import { appendToHistory, deriveSpeedKmh } from './derivedSpeed';
 import { computeImpliedSpeedKmh, MAX_VEHICLE_SPEED_KMH, type TimedPosition } from './fixMath';
 import type { LocationFix } from './locationSource';
-import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
-import { KMH_PER_MPS, MS_PER_SECOND } from '../../constants/units';
 
 /** Changes of speed per second: up to the first is ordinary, and above the second is always a spike. */
 const ORDINARY_CHANGE_KMH = 20;
@@ -14,7 +16,7 @@ const MAX_CHANGE_INTERVAL_S = 2;
 /** A reported speed agrees with the positions when it is this close to the implied speed. */
 const MAX_DISAGREEMENT_KMH = 20;
 
-const SPEED_STEPS_PER_KMH = 100;
+const SPEED_FRACTION_DIGITS = 2;
 
 /** A fix that passed every filter. */
 export interface AcceptedFix extends Omit<LocationFix, 'speedMps'> {
@@ -36,7 +38,7 @@ function getReportedSpeedKmh({ speedMps }: LocationFix): number | null {
 }
 
 function normalizeSpeedKmh(speedKmh: number): number {
-  return speedKmh < MIN_MOVING_SPEED_KMH ? 0 : Math.round(speedKmh * SPEED_STEPS_PER_KMH) / SPEED_STEPS_PER_KMH;
+  return speedKmh < MIN_MOVING_SPEED_KMH ? 0 : roundTo(speedKmh, SPEED_FRACTION_DIGITS);
 }
 
 /** Uses the reported speed unsmoothed, and the speed derived from positions when it is unknown or a spike. */

@@ -1,7 +1,8 @@
-import { measureStep, type DistanceMeter } from './distanceMeter';
 import { MS_PER_MINUTE } from '../../constants/units';
 import type { AcceptedFix } from '../gps/speedFilter';
 import type { SteadyClock } from '../gps/steadyClock';
+
+import { measureStep, type DistanceMeter } from './distanceMeter';
 
 const STANDBY_DURATION_MS = 10 * MS_PER_MINUTE;
 

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { EMPTY_TRACK, getTrackFigures } from './track';
 import type { Trip, Vehicle, VehicleType } from '../../database/entities';
 import { getLocalDate, shiftToLocalTime } from '../../utils/localDate';
+
+import { EMPTY_TRACK, getTrackFigures } from './track';
 
 const ACTIVITY_BY_VEHICLE_TYPE = {
   car: 'drive',

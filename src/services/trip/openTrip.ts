@@ -1,8 +1,9 @@
+import { MS_PER_MINUTE } from '../../constants/units';
+import type { PauseReason, Trip, TripPoint } from '../../database/entities';
+
 import type { SampledFix } from './autoStart';
 import { measureStep, type DistanceMeter } from './distanceMeter';
 import { EMPTY_TRACK, extendTrack, getTrackFigures, getTrackPreview, type Track } from './track';
-import { MS_PER_MINUTE } from '../../constants/units';
-import type { PauseReason, Trip, TripPoint } from '../../database/entities';
 
 const AUTO_PAUSE_DELAY_MS = 10 * MS_PER_MINUTE;
 const LONG_PAUSE_MS = 30 * MS_PER_MINUTE;

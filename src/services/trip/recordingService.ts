@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { MS_PER_SECOND } from '../../constants/units';
-import type { EngineSample } from '../../database/entities';
+import { NO_ENGINE_SAMPLE, type EngineSample } from '../../database/entities';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { CancelTimer } from '../clock/clock';
 import { MAX_FIX_INTERVAL_MS } from '../gps/fixMath';
@@ -11,9 +11,9 @@ import { canReceiveFixes, createLocationUpdates } from '../gps/locationUpdates';
 import type { AcceptedFix } from '../gps/speedFilter';
 import { createSteadyClock } from '../gps/steadyClock';
 import type { Service, ServiceContext } from '../serviceContext';
+
 import { createLimiterStandby } from './limiterStandby';
 import { endSegment, pauseByHand, prepareSegment, resumeByHand } from './openTrip';
-import { NO_ENGINE_SAMPLE } from './track';
 import { createTripRecorder } from './tripRecorder';
 import type { StopResult } from './tripSession';
 import { createTripWriter } from './tripWriter';

@@ -1,4 +1,5 @@
 import type { Coordinate } from '../../database/entities';
+import { roundTo } from '../../utils/round';
 
 const MAX_POSITION_COUNT = 48;
 const INITIAL_SPACING_M = 10;
@@ -16,7 +17,7 @@ export interface RouteSample {
 export const EMPTY_ROUTE_SAMPLE: RouteSample = { positions: [], spacingM: INITIAL_SPACING_M, nextDistanceM: 0 };
 
 function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat: Number(lat.toFixed(COORDINATE_FRACTION_DIGITS)), lon: Number(lon.toFixed(COORDINATE_FRACTION_DIGITS)) };
+  return { lat: roundTo(lat, COORDINATE_FRACTION_DIGITS), lon: roundTo(lon, COORDINATE_FRACTION_DIGITS) };
 }
 
 /** `distanceM` is the trip's cumulative distance at `position`. */

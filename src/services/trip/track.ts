@@ -1,18 +1,10 @@
-import type { Step } from './distanceMeter';
-import { addToRouteSample, EMPTY_ROUTE_SAMPLE, getRoutePreview, type RouteSample } from './routeSample';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../../constants/units';
 import type { EngineSample, Trip, TripFigures, TripPoint } from '../../database/entities';
 import { computeSpeedKmh, MAX_FIX_INTERVAL_MS } from '../gps/fixMath';
 
-export const NO_ENGINE_SAMPLE: EngineSample = {
-  rpm: null,
-  loadPct: null,
-  coolantC: null,
-  oilC: null,
-  fuelLevelPct: null,
-  consumptionLph: null,
-  consumptionL100: null,
-};
+import type { Step } from './distanceMeter';
+import { roundPoint } from './roundPoint';
+import { addToRouteSample, EMPTY_ROUTE_SAMPLE, getRoutePreview, type RouteSample } from './routeSample';
 
 /** The running totals of a trip's points. Live and imported trips both get their figures from it. */
 export interface Track extends Pick<TripFigures, 'maxSpeedKmh' | 'hadObd' | 'fuelUsedL' | 'fuelDistanceM'> {
@@ -45,13 +37,13 @@ function addFuel(track: Track, point: TripPoint, step: Step): Pick<Track, 'fuelU
 export function extendTrack(track: Track, step: Step, engineSample: EngineSample): Track & { lastPoint: TripPoint } {
   const { lastPoint } = track;
   const fix = step.meter.lastFix;
-  const point: TripPoint = {
+  const point = roundPoint({
     ...fix,
     ...engineSample,
     pointIndex: lastPoint ? lastPoint.pointIndex + 1 : 0,
     segmentIndex: lastPoint ? lastPoint.segmentIndex + Number(step.startsSegment) : 0,
     distanceM: (lastPoint?.distanceM ?? 0) + step.distanceM,
-  };
+  });
   return {
     ...addFuel(track, point, step),
     lastPoint: point,

@@ -1,9 +1,16 @@
-import { measureStep, type DistanceMeter } from './distanceMeter';
-import { EMPTY_TRACK, extendTrack, getTrackFigures, getTrackPreview, NO_ENGINE_SAMPLE } from './track';
-import type { EngineSample, Trip, TripFigures, TripPoint } from '../../database/entities';
+import {
+  NO_ENGINE_SAMPLE,
+  type EngineSample,
+  type Trip,
+  type TripFigures,
+  type TripPoint,
+} from '../../database/entities';
 import { createFixFilter } from '../gps/fixFilter';
 import type { LocationFix } from '../gps/locationSource';
 import type { AcceptedFix } from '../gps/speedFilter';
+
+import { measureStep, type DistanceMeter } from './distanceMeter';
+import { EMPTY_TRACK, extendTrack, getTrackFigures, getTrackPreview } from './track';
 
 interface TrackSummary extends TripFigures, Pick<Trip, 'startedAtMs' | 'pointCount' | 'routePreview'> {
   endedAtMs: number;

@@ -3,6 +3,7 @@ import { getTripCheckpoint } from '../../database/tripCheckpointRepository';
 import type { TripNotice } from '../../store/liveStore';
 import type { SteadyClock } from '../gps/steadyClock';
 import type { ServiceContext } from '../serviceContext';
+
 import { createAutoStartDetector, type SampledFix } from './autoStart';
 import { createNewTrip } from './newTrip';
 import {

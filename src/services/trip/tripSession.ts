@@ -4,6 +4,7 @@ import { MIN_TRIP_DISTANCE_M } from '../../constants/trips';
 import type { TripPoint } from '../../database/entities';
 import type { SteadyClock } from '../gps/steadyClock';
 import type { ServiceContext } from '../serviceContext';
+
 import type { SampledFix } from './autoStart';
 import { getCurrentTrip, getFinishedTrip, recordFix, type OpenTrip, type TripSnapshot } from './openTrip';
 import type { TripWriter } from './tripWriter';

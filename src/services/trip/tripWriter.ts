@@ -7,6 +7,7 @@ import { deleteTripPointsFrom, insertTripPoints } from '../../database/tripPoint
 import { deleteTrip, saveTripProgress } from '../../database/tripRepository';
 import type { CancelTimer } from '../clock/clock';
 import type { ServiceContext } from '../serviceContext';
+
 import type { OpenTrip } from './openTrip';
 
 const RETRY_INTERVAL_MS = 4000;

@@ -1,6 +1,6 @@
 import { startRecording } from '../../../../test/helpers/startRecording';
+import { NO_ENGINE_SAMPLE } from '../../../database/entities';
 import { createRecordingService } from '../recordingService';
-import { NO_ENGINE_SAMPLE } from '../track';
 
 /** Replaces the recording service with one whose engine runs steadily. */
 async function startTripWithEngine() {

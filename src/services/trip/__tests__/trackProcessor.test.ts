@@ -1,6 +1,6 @@
 import type { EngineSample } from '../../../database/entities';
+import { NO_ENGINE_SAMPLE } from '../../../database/entities';
 import { offsetCoordinate } from '../../../utils/geo';
-import { NO_ENGINE_SAMPLE } from '../track';
 import { createTrackProcessor } from '../trackProcessor';
 
 /** A fix as a GPX file has it, with no speed and no accuracy. */
