@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmTripDeletion } from './useConfirmTripDeletion';
-import { useVehicleName } from './useVehicleName';
-import { AppDialog } from '../../components/AppDialog';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { ShareTripButton } from '../../components/export/ShareTripButton';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { HeaderMenu, type MenuItem } from '../../components/HeaderMenu';
 import { StackHeader } from '../../components/ScreenHeader';
 import type { Trip } from '../../database/entities';
 import { useLabelContext } from '../../hooks/useLabelContext';
 import { formatDayLabel } from '../../services/history/historyLabels';
+
+import { useConfirmTripDeletion } from './useConfirmTripDeletion';
+import { useVehicleName } from './useVehicleName';
 
 export function TripHeader({ trip, isFullWidth }: { trip: Trip; isFullWidth: boolean }): ReactElement {
   const labelContext = useLabelContext();
@@ -43,35 +40,13 @@ function TripMenu({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDeletion = useConfirmTripDeletion(() => navigation.goBack());
-  const [isOpen, setIsOpen] = useState(false);
-  const closeMenu = (): void => setIsOpen(false);
-
-  function editTrip(): void {
-    closeMenu();
-    navigation.navigate('TripEdit', { tripId: trip.id });
-  }
-
-  function requestDeletion(): void {
-    closeMenu();
-    void confirmDeletion(trip);
-  }
-
-  return (
-    <>
-      <IconButton icon="dots-vertical" label={t('tripDetail.menu')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <AppDialog
-          title={trip.title}
-          onDismiss={closeMenu}
-          actions={<Button label={t('common.cancel')} variant="text" onPress={closeMenu} />}
-        >
-          <ListCard>
-            {/* In the second row, a double tap would land on the confirmation's Delete button. */}
-            <ListRow icon="delete" iconColor="error" title={t('trips.delete.action')} onPress={requestDeletion} />
-            <ListRow icon="pencil" title={t('tripDetail.edit')} onPress={editTrip} />
-          </ListCard>
-        </AppDialog>
-      )}
-    </>
-  );
+  const items: MenuItem[] = [
+    {
+      icon: 'pencil',
+      label: t('tripDetail.edit'),
+      onPress: () => navigation.navigate('TripEdit', { tripId: trip.id }),
+    },
+    { icon: 'delete', iconColor: 'error', label: t('trips.delete.action'), onPress: () => void confirmDeletion(trip) },
+  ];
+  return <HeaderMenu label={t('tripDetail.menu')} items={items} />;
 }
