@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['test/**', '**/__tests__/**'];
@@ -38,10 +38,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           'newlines-between': 'always',
         },
       ],

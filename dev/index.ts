@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../src/App';
+
 import { PanelLayout } from './panel/PanelLayout';
 import { createPreview } from './preview';
 import { createFakeMapProvider } from './standins/fakeMapProvider';

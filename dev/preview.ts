@@ -5,6 +5,7 @@ import type { SqlConnection } from '../src/database/sqlConnection';
 import { getDeviceLocale } from '../src/device/locale';
 import { openSqliteConnection } from '../src/device/sqliteConnection';
 import { createServices, type Dependencies, type Services } from '../src/services/createServices';
+
 import type { SampleTripPlan } from './simulation/sampleTripPlans';
 import { addSampleTrips } from './simulation/sampleTrips';
 import { createSimulation, type Simulation } from './simulation/simulation';

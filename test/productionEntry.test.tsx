@@ -3,16 +3,15 @@ import { registerRootComponent } from 'expo';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { defineTask } from 'expo-task-manager';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { AppState } from 'react-native';
 
-import { createDriver } from './helpers/driver';
 import { createNodeDependencies } from '../dev/node/createNodeDependencies';
 import { openNodeConnection } from '../dev/node/openNodeConnection';
 import { startNodeServices } from '../dev/node/startNodeServices';
 import type { SqlConnection } from '../src/database/sqlConnection';
+
+import { createDriver } from './helpers/driver';
+import { createTemporaryPath } from './helpers/temporaryDirectory';
 
 const mockGetPermission = async () => ({ status: 'granted', granted: true, canAskAgain: true });
 
@@ -36,7 +35,6 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-tcp-socket', () => ({}));
 
 const BATCH_DURATION_S = 20;
-let directory: string;
 let connection: SqlConnection;
 
 /** Leaves a database with an open trip and a limiter at 50 km/h, and returns the next seconds of that drive. */
@@ -60,8 +58,7 @@ async function recordUntilKilled(databasePath: string) {
 
 // The process starts for one task event: no screen is mounted and no timer fires.
 beforeAll(async () => {
-  directory = mkdtempSync(path.join(tmpdir(), 'waymeter-'));
-  const databasePath = path.join(directory, 'waymeter.db');
+  const databasePath = createTemporaryPath('waymeter.db');
   const { locations, nowMs } = await recordUntilKilled(databasePath);
   connection = await openNodeConnection(databasePath);
   (openDatabaseAsync as jest.Mock).mockResolvedValue({
@@ -80,7 +77,6 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await connection.close();
-  rmSync(directory, { recursive: true });
 });
 
 describe('a headless start of the production entry', () => {

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import type { PreviewPage } from './previewPage';
 import type { MemoryFile } from '../standins/memoryFiles';
+
+import type { PreviewPage } from './previewPage';
 
 /** Presses the control that opens the document picker, and chooses `files` in it. */
 export async function pickFiles(

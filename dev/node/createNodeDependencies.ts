@@ -10,6 +10,7 @@ import { createFakeObdDependencies } from '../standins/fakeObdDependencies';
 import { createFakePermissionSource } from '../standins/fakePermissionSource';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { createSimulatedTime } from '../standins/simulatedTime';
+
 import { createNodeExportDependencies } from './nodeExportDependencies';
 import { openNodeConnection } from './openNodeConnection';
 

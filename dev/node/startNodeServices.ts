@@ -1,4 +1,5 @@
 import { createServices, type Dependencies, type Services } from '../../src/services/createServices';
+
 import { DEFAULT_VEHICLE } from './defaultVehicle';
 
 /** Starts the services as they are after onboarding: an empty database gets `DEFAULT_VEHICLE`. */

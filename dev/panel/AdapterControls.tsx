@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { PanelChoice } from './PanelChoice';
 import type { BluetoothStatus } from '../../src/services/obd/bluetoothSource';
 import type { SimulatedAdapter, SimulatedAdapterState } from '../simulation/vehicle/simulatedAdapter';
+
+import { PanelChoice } from './PanelChoice';
 
 const CONDITION_OPTIONS: [string, SimulatedAdapterState['condition']][] = [
   ['Working', 'working'],

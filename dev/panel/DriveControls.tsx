@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { Simulation } from '../simulation/simulation';
+
 import { PanelChoice } from './PanelChoice';
 
 const FIXED_SPEEDS_KMH = [0, 30, 60, 100, 130, 220];

@@ -9,6 +9,7 @@ import { Icon } from '../../src/components/Icon';
 import { Touchable } from '../../src/components/Touchable';
 import { spacing } from '../../src/theme/tokens';
 import type { Preview } from '../preview';
+
 import { AdapterControls } from './AdapterControls';
 import { DriveControls } from './DriveControls';
 import { PhoneControls } from './PhoneControls';

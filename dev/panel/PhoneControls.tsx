@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { PermissionStatus } from '../../src/services/permissions/permissionSource';
 import type { Preview } from '../preview';
+
 import { PanelChoice } from './PanelChoice';
 
 const PERMISSION_OPTIONS: [string, PermissionStatus][] = [

@@ -2,7 +2,6 @@ import { median } from 'd3-array';
 import { readFileSync } from 'node:fs';
 import { extname } from 'node:path';
 
-import { parseTraceCsv } from './traceCsv';
 import { MS_PER_MINUTE } from '../../src/constants/units';
 import type { Trip } from '../../src/database/entities';
 import type { Services } from '../../src/services/createServices';
@@ -12,6 +11,8 @@ import { importGpxFile } from '../node/importGpxFile';
 import { listFinishedTrips } from '../node/listFinishedTrips';
 import { startNodeServices } from '../node/startNodeServices';
 import type { SimulatedTime } from '../standins/simulatedTime';
+
+import { parseTraceCsv } from './traceCsv';
 
 /** Longer than any of the app's deadlines. The rest of a gap, which can be years, passes without timers. */
 const MAX_TIMED_GAP_MS = 60 * MS_PER_MINUTE;

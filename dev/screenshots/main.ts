@@ -1,4 +1,6 @@
+import { Semaphore } from 'async-mutex';
 import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
@@ -6,8 +8,10 @@ import { z } from 'zod';
 
 import { THEME_NAMES } from '../../src/constants/themes';
 import { launchChromium } from '../browser/launchChromium';
-import { openPreviewPage } from '../browser/previewPage';
+import { openPreviewPage, type PreviewPage } from '../browser/previewPage';
 import { startPreviewServer } from '../browser/previewServer';
+
+import type { Scene } from './scene';
 import { SCENES } from './scenes/allScenes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -16,6 +20,9 @@ const ANIMATION_DELAY_MS = 1000;
 const LAYOUT_DELAY_MS = 200;
 /** Sunday 10 January 2027, 08:12 UTC. */
 const SCENE_START_TIME_MS = Date.UTC(2027, 0, 10, 8, 12);
+
+/** The errors that scenes cause on purpose, to show a failure state. */
+const SIMULATED_ERROR = /\(simulated\)|no such table/;
 
 const SIZE_NAMES = ['390x844', '360x640', '844x390', '820x1180'] as const;
 const SIZES = {
@@ -53,45 +60,51 @@ async function createScreenSetter(page: Page): Promise<(sizeName: keyof typeof S
   };
 }
 
+async function runScene(scene: Scene, previewPage: PreviewPage, options: Options): Promise<void> {
+  const { page } = previewPage;
+  const setScreen = await createScreenSetter(page);
+  await setScreen('390x844');
+  await page.evaluate((timeMs) => preview.simulation.time.setTimeMs(timeMs), SCENE_START_TIME_MS);
+  await scene.run(previewPage, async (stateName) => {
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    for (const size of options.size) {
+      await setScreen(size);
+      for (const theme of options.theme) {
+        await page.evaluate((name) => void preview.services.settingsStore.setState({ theme: name }), theme);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.name}-${stateName}-${theme}-${size}.png`) });
+      }
+    }
+    await setScreen('390x844');
+  });
+  const pageErrors = previewPage.errors.filter((error) => !SIMULATED_ERROR.test(error));
+  if (pageErrors.length > 0) throw new Error(`The page logged errors:\n${pageErrors.join('\n')}`);
+}
+
 async function main(): Promise<void> {
   const options = parseOptions();
   const scenes = SCENES.filter((scene) => new RegExp(options.only).test(scene.name));
-  if (scenes.length === 0)
+  if (scenes.length === 0) {
     throw new Error(`--only=${options.only} matches none of ${SCENES.map(({ name }) => name).join(', ')}.`);
+  }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const server = await startPreviewServer();
   const browser = await launchChromium();
+  const semaphore = new Semaphore(availableParallelism());
 
-  for (const scene of scenes) {
+  async function captureScene(scene: Scene): Promise<void> {
+    const previewPage = await openPreviewPage(browser, server.url, { deviceScaleFactor: 2 });
     try {
-      const previewPage = await openPreviewPage(browser, server.url, { deviceScaleFactor: 2 });
-      const { page } = previewPage;
-      const setScreen = await createScreenSetter(page);
-      await setScreen('390x844');
-      await page.evaluate((timeMs) => preview.simulation.time.setTimeMs(timeMs), SCENE_START_TIME_MS);
-      await scene.run(previewPage, async (stateName) => {
-        await page.waitForTimeout(ANIMATION_DELAY_MS);
-        for (const size of options.size) {
-          await setScreen(size);
-          for (const theme of options.theme) {
-            await page.evaluate((name) => void preview.services.settingsStore.setState({ theme: name }), theme);
-            await page.waitForTimeout(LAYOUT_DELAY_MS);
-            await page.screenshot({
-              path: path.join(OUTPUT_DIRECTORY, `${scene.name}-${stateName}-${theme}-${size}.png`),
-            });
-          }
-        }
-        await setScreen('390x844');
-      });
-      const unexpectedErrors = new Set(previewPage.errors.filter((error) => !error.includes('(simulated)')));
-      if (unexpectedErrors.size > 0) process.exitCode = 1;
-      console.log([`${scene.name}: done`, ...unexpectedErrors].join('\n  page error: '));
-      await page.close();
+      await runScene(scene, previewPage, options);
+      console.log(`${scene.name}: done`);
     } catch (error) {
       console.error(`${scene.name}: failed`, error);
       process.exitCode = 1;
     }
+    await previewPage.page.close();
   }
+
+  await Promise.all(scenes.map((scene) => semaphore.runExclusive(() => captureScene(scene))));
   await browser.close();
   await server.close();
 }

@@ -1,5 +1,6 @@
-import { ROUTES, type Route } from './routes';
 import type { TripDetails } from '../../src/database/tripRepository';
+
+import { ROUTES, type Route } from './routes';
 
 /** The vehicle drives on during each: with the trip paused by hand, without a signal, or without engine readings. */
 type Interruption = 'paused' | 'tunnel' | 'adapterSilent';

@@ -1,5 +1,3 @@
-import { SAMPLE_TRIP_PLANS, type SampleTripPlan } from './sampleTripPlans';
-import { advanceDrive, createDriveState, createSimulatedReceiver } from './simulatedDrive';
 import { KMH_PER_MPS, MS_PER_MINUTE, MS_PER_SECOND } from '../../src/constants/units';
 import type { Vehicle } from '../../src/database/entities';
 import { getTrip } from '../../src/database/tripRepository';
@@ -21,6 +19,9 @@ import { createFakeNotifier } from '../standins/fakeNotifier';
 import { GRANTED_PERMISSIONS } from '../standins/fakePermissionSource';
 import { createMemoryStorage } from '../standins/memoryStorage';
 import { createSimulatedTime, flushMicrotasks, type SimulatedTime } from '../standins/simulatedTime';
+
+import { SAMPLE_TRIP_PLANS, type SampleTripPlan } from './sampleTripPlans';
+import { advanceDrive, createDriveState, createSimulatedReceiver } from './simulatedDrive';
 import { createSimulatedAdapter } from './vehicle/simulatedAdapter';
 
 const MOTORCYCLE = { ...DEFAULT_VEHICLE, name: 'Ténéré', type: 'motorcycle' } as const;

@@ -4,6 +4,7 @@ import { KMH_PER_MPS } from '../../src/constants/units';
 import type { Coordinate } from '../../src/database/entities';
 import type { LocationFix } from '../../src/services/gps/locationSource';
 import { offsetCoordinate } from '../../src/utils/geo';
+
 import type { Route, RouteLeg } from './routes';
 
 const ACCELERATION_MPS2 = 2;

@@ -8,6 +8,7 @@ import type { PermissionState } from '../../src/services/permissions/permissionS
 import type { FakeLocationSource } from '../standins/fakeLocationSource';
 import { FIRST_LAUNCH_PERMISSIONS } from '../standins/fakePermissionSource';
 import { createSimulatedTime, flushMicrotasks, type SimulatedTime } from '../standins/simulatedTime';
+
 import { ROUTES, type RouteName } from './routes';
 import { advanceDrive, createDriveState, createSimulatedReceiver, type DriveState } from './simulatedDrive';
 

@@ -1,5 +1,6 @@
-import { createMemoryInputFile, createMemoryOutputFile, type MemoryFile } from './memoryFiles';
 import type { ExportDependencies, Files, InputFile } from '../../src/services/export/files';
+
+import { createMemoryInputFile, createMemoryOutputFile, type MemoryFile } from './memoryFiles';
 
 /** The browser reads an object URL after the click that starts its download has returned. */
 const OBJECT_URL_LIFETIME_MS = 60_000;

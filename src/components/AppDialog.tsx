@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useTranslation } from 'react-i18next';
 
 import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 
 const MAX_DIALOG_WIDTH = 400;

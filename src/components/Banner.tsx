@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { applyOpacity } from '../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';

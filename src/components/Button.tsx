@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { applyOpacity, type ColorName } from '../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

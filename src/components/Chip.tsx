@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { applyOpacity } from '../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

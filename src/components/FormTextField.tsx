@@ -5,6 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts } from '../theme/fonts';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../theme/themes';
 import { MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

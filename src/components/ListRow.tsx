@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/themes';
 import { radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Touchable } from './Touchable';

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { CONTENT_COLUMN } from './Screen';

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

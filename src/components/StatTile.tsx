@@ -5,6 +5,7 @@ import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { joinQuantity, type Quantity } from '../utils/formatter';
+
 import { AppText, getNumberStyle, NUMBER_SIZES } from './AppText';
 
 /** Figures are already large; a higher system font scale would push them out of their columns. */

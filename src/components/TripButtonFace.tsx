@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
+
 import { Icon } from './Icon';
 
 interface TripButtonFaceProps {

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from './Chip';
-import { VEHICLE_ICONS } from './Icon';
 import { ALL_VEHICLES, type VehicleFilter } from '../database/tripFilter';
 import { useTripLogOverview } from '../hooks/useTripLog';
 import { useVehicles } from '../hooks/useVehicles';
 import { spacing } from '../theme/tokens';
+
+import { Chip } from './Chip';
+import { VEHICLE_ICONS } from './Icon';
 
 interface VehicleFilterChipsProps {
   filter: VehicleFilter;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLiveState } from '../hooks/useLiveState';
+
 import { Banner } from './Banner';
 
 /** Renders nothing while writes succeed. */

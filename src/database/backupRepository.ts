@@ -1,5 +1,6 @@
-import { getFirstRow, type SqlReader } from './sqlConnection';
 import type { LocalDate } from '../utils/localDate';
+
+import { getFirstRow, type SqlReader } from './sqlConnection';
 
 /** Describes the finished trips. The dates are null when there is none. */
 export interface LogSummary {

@@ -1,8 +1,9 @@
+import { getLocalDate } from '../utils/localDate';
+
 import type { Trip, TripPoint } from './entities';
 import { createPlaceholders, getFirstRow, type SqlExecutor, type SqlReader } from './sqlConnection';
 import { POINTS_OF_TRIP } from './tripPointRepository';
 import { getTripValues, TRIP_COLUMNS } from './tripRow';
-import { getLocalDate } from '../utils/localDate';
 
 const MS_PER_DAY = 86_400_000;
 

@@ -1,6 +1,7 @@
+import type { LocalDate } from '../utils/localDate';
+
 import type { TripPurpose } from './entities';
 import type { SqlValue } from './sqlConnection';
-import type { LocalDate } from '../utils/localDate';
 
 export type VehicleFilter = { kind: 'all' } | { kind: 'unassigned' } | { kind: 'vehicle'; vehicleId: string };
 

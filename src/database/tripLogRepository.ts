@@ -1,8 +1,9 @@
+import type { LocalDate } from '../utils/localDate';
+
 import type { Trip } from './entities';
 import { getFirstRow, type SqlReader } from './sqlConnection';
 import { createTripCondition, type TripFilter } from './tripFilter';
 import { parseTripRow, TRIP_COLUMNS, type TripRow } from './tripRow';
-import type { LocalDate } from '../utils/localDate';
 
 /** The sort key of the last trip of a page. Unlike an offset, it costs the same at any depth of the log. */
 export type TripLogCursor = [localStartDate: LocalDate, startedAtMs: number, tripKey: number];

@@ -1,8 +1,9 @@
+import { MIN_MOVING_SPEED_KMH } from '../constants/trips';
+import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../constants/units';
+
 import type { TripPoint } from './entities';
 import type { SqlReader } from './sqlConnection';
 import { POINTS_OF_TRIP } from './tripPointRepository';
-import { MIN_MOVING_SPEED_KMH } from '../constants/trips';
-import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../constants/units';
 
 export const SERIES_NAMES = ['speedKmh', 'altM', 'rpm', 'consumptionL100'] as const;
 export type SeriesName = (typeof SERIES_NAMES)[number];

@@ -1,6 +1,7 @@
+import type { LocalDate } from '../utils/localDate';
+
 import type { SqlReader } from './sqlConnection';
 import { createTripCondition, type TripFilter } from './tripFilter';
-import type { LocalDate } from '../utils/localDate';
 
 export interface TripTotals {
   distanceM: number;

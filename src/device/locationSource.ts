@@ -1,9 +1,10 @@
 import * as Location from 'expo-location';
 import type { TFunction } from 'i18next';
 
+import type { FixListener, LocationSource } from '../services/gps/locationSource';
+
 import { convertToFix } from './locationFix';
 import { LOCATION_TASK_NAME } from './locationTask';
-import type { FixListener, LocationSource } from '../services/gps/locationSource';
 
 const UPDATE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,

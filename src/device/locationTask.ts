@@ -1,8 +1,9 @@
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { convertToFix } from './locationFix';
 import type { FixListener } from '../services/gps/locationSource';
+
+import { convertToFix } from './locationFix';
 
 /** The system stores this name with the registration, so a new name would end a running trip's updates. */
 export const LOCATION_TASK_NAME = 'waymeter-location';

@@ -2,8 +2,9 @@ import Constants from 'expo-constants';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
-import { GoogleTileMap } from './mapView';
 import type { MapProvider } from '../components/map/mapProvider';
+
+import { GoogleTileMap } from './mapView';
 
 /** Without a key, mounting a Google map crashes the app. app.config.ts records which platforms were built with one. */
 function hasGoogleMapsKey(): boolean {

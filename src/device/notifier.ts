@@ -2,8 +2,9 @@ import * as Notifications from 'expo-notifications';
 import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 
-import { ALERT_VIBRATION_PATTERN_MS } from './alertPlayer';
 import type { LocalNotification, Notifier } from '../services/notifications/notifier';
+
+import { ALERT_VIBRATION_PATTERN_MS } from './alertPlayer';
 
 interface Presentation {
   /** A file that app.config.ts bundles, or true for the system's sound. */

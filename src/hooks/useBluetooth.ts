@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import type { BluetoothDevice, BluetoothStatus } from '../services/obd/bluetoothSource';
+
 import { useAction } from './useAction';
 import { useServices } from './useServices';
-import type { BluetoothDevice, BluetoothStatus } from '../services/obd/bluetoothSource';
 
 const STATUS_QUERY_KEY = ['bluetooth', 'status'];
 /** A change in the quick settings does not hide the app, so the status is polled. */

@@ -1,6 +1,7 @@
+import { getLocationProblem, type LocationProblem } from '../services/permissions/locationProblem';
+
 import { useAction } from './useAction';
 import { useServices } from './useServices';
-import { getLocationProblem, type LocationProblem } from '../services/permissions/locationProblem';
 
 /** Returns a press handler that shows the prompt, or opens the setting, for the current location problem. */
 export function useFixLocationProblem(): () => void {

@@ -3,6 +3,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LiveState } from '../store/liveStore';
+
 import { useServices } from './useServices';
 
 /**

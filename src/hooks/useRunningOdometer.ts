@@ -1,4 +1,5 @@
 import type { Vehicle } from '../database/entities';
+
 import { useLiveState } from './useLiveState';
 import { useVehicleOdometers } from './useVehicles';
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { Settings } from '../store/settingsStore';
+
 import { useServices } from './useServices';
 
 export function useSettings<Slice>(selector: (settings: Settings) => Slice): Slice {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MIN_TRIP_DISTANCE_M } from '../constants/trips';
 import { joinQuantity } from '../utils/formatter';
+
 import { useFeedback } from './useFeedback';
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';

@@ -1,8 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { useServices } from './useServices';
 import { MS_PER_MINUTE } from '../constants/units';
 import { getLocalDate, type LocalDate } from '../utils/localDate';
+
+import { useServices } from './useServices';
 
 /** Returns the phone's date. It is polled, because neither midnight nor a change of time zone raises an event. */
 export function useToday(): LocalDate {

@@ -1,12 +1,13 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { useServices } from './useServices';
-import { useSettings } from './useSettings';
 import type { Trip } from '../database/entities';
 import { getTrip, type TripDetails } from '../database/tripRepository';
 import { loadDrivingStyle, type DrivingStyle } from '../services/history/drivingStyle';
 import { deleteFinishedTrip, saveTripDetails } from '../services/history/tripChanges';
 import { loadTripSeries, type TripSeries } from '../services/history/tripSeries';
+
+import { useServices } from './useServices';
+import { useSettings } from './useSettings';
 
 /** The points of a finished trip never change, so a 'trips' change does not reload them. They are freed on leaving. */
 const POINT_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getLocationProblem } from '../services/permissions/locationProblem';
+
 import { useAction } from './useAction';
 import { useLiveState } from './useLiveState';
 import { useServices } from './useServices';

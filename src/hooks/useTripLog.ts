@@ -7,12 +7,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useServices } from './useServices';
 import type { TripFilter, VehicleFilter } from '../database/tripFilter';
 import { getTripLogOverview, type TripLogCursor, type TripLogOverview } from '../database/tripLogRepository';
 import type { Period } from '../services/history/periods';
 import { loadPeriodTotals, type PeriodTotals } from '../services/history/periodTotals';
 import { groupPagesByDay, loadTripLogPage, type TripLogDay, type TripLogPage } from '../services/history/tripLog';
+
+import { useServices } from './useServices';
 
 function selectDays({ pages }: InfiniteData<TripLogPage>): TripLogDay[] {
   return groupPagesByDay(pages);

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { ALL_VEHICLES, type VehicleFilter } from '../database/tripFilter';
+
 import { useTripLogOverview } from './useTripLog';
 import { useVehicles } from './useVehicles';
-import { ALL_VEHICLES, type VehicleFilter } from '../database/tripFilter';
 
 /** A selected vehicle filter. It falls back to all vehicles when its vehicle, or the last unassigned trip, is deleted. */
 export function useVehicleFilter(): [VehicleFilter, (filter: VehicleFilter) => void] {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Vehicle } from '../database/entities';
 import { getVehicleOdometers } from '../database/vehicleRepository';
+
 import { useServices } from './useServices';
 
 export function useVehicles(): Vehicle[] {

@@ -18,6 +18,7 @@ import { TripLogScreen } from '../screens/trips/TripLogScreen';
 import { VehicleFormScreen } from '../screens/vehicles/VehicleFormScreen';
 import type { AppTheme } from '../theme/themes';
 import { useAppTheme } from '../theme/useAppTheme';
+
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

@@ -11,6 +11,7 @@ import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
 import { useTripButton } from '../hooks/useTripButton';
 import { MAX_CONTENT_WIDTH, radius, spacing, TAB_BUTTON_OVERHANG } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useAppTheme';
+
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {

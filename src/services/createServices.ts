@@ -7,6 +7,7 @@ import { createI18n } from '../i18n/createI18n';
 import { createLiveStore } from '../store/liveStore';
 import { createSettingsStore, type SettingsStorage } from '../store/settingsStore';
 import { createEmitter } from '../utils/emitter';
+
 import { createClock, type TimeSource } from './clock/clock';
 import { createExportService, type ExportDependencies, type ExportService } from './export/exportService';
 import { createLimiterService, type LimiterDependencies, type LimiterService } from './limiter/limiterService';

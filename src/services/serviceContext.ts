@@ -5,6 +5,7 @@ import type { LiveStore } from '../store/liveStore';
 import type { SettingsStore } from '../store/settingsStore';
 import type { Emitter } from '../utils/emitter';
 import type { Locale } from '../utils/locale';
+
 import type { Clock } from './clock/clock';
 import type { Notifier } from './notifications/notifier';
 

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { LimiterConfig, Trip, TripFigures, Vehicle } from '../database/entities';
 import type { PermissionState } from '../services/permissions/permissionSource';
+
 import type { Store } from './store';
 
 /** `none`: no fix is arriving. `weak`: fixes arrive, but the accuracy filter drops them. */

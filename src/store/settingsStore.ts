@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ThemeName } from '../constants/themes';
 import type { UnitSettings } from '../constants/units';
 import { getDefaultUnits, type Locale } from '../utils/locale';
+
 import type { Store } from './store';
 
 export interface Settings extends UnitSettings {

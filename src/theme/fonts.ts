@@ -1,11 +1,11 @@
 // One import per weight: a package's index would bundle every weight.
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { Bitter_600SemiBold } from '@expo-google-fonts/bitter/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 export const FONT_ASSETS = {
   Inter_400Regular,

@@ -1,4 +1,5 @@
 import type { ThemeName } from '../constants/themes';
+
 import { fonts } from './fonts';
 
 export interface ThemeColors {

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ThemeName } from '../constants/themes';
+
 import { THEMES, type AppTheme } from './themes';
 
 export const AppThemeContext = createContext(THEMES.dark);

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type UnitSettings } from '../constants/units';
+
 import { shiftToLocalTime, type LocalDate } from './localDate';
 import type { Locale } from './locale';
 import {

@@ -1,6 +1,7 @@
-import { openPreview } from './openPreview';
 import { pickFiles, pressAndDownload } from '../../dev/browser/fileTransfer';
 import { createGpxDocument, createGpxTrack, createTextFile } from '../../dev/simulation/sampleGpx';
+
+import { openPreview } from './openPreview';
 
 const TRACK = createGpxTrack({ pointCount: 1001 }).replace('<trk>', '<trk><name>Café 🚗</name>');
 

@@ -1,8 +1,9 @@
 import type { Locator, Page } from 'playwright-core';
 
-import { openPreview } from './openPreview';
 import { ROUTES } from '../../dev/simulation/routes';
 import type { SampleTripPlan } from '../../dev/simulation/sampleTripPlans';
+
+import { openPreview } from './openPreview';
 
 const DRAG_STEP_COUNT = 12;
 const TRIP_PLAN: SampleTripPlan = {

@@ -6,6 +6,7 @@ import { DEFAULT_VEHICLE } from '../../dev/node/defaultVehicle';
 import { createFakeMapProvider } from '../../dev/standins/fakeMapProvider';
 import { App } from '../../src/App';
 import { createServices, type Services } from '../../src/services/createServices';
+
 import { createDriver, type DriveOptions } from './driver';
 
 /** Longer than the navigator's, the dialogs' and the gauge's animations. */
@@ -22,7 +23,7 @@ afterEach(async () => {
 });
 
 /** Lets queries resolve and animations end. */
-export async function settleScreen() {
+async function settleScreen() {
   // The first round mounts a screen; the second delivers the results of the queries that it started.
   for (let round = 0; round < 2; round++) await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
 }

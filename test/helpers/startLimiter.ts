@@ -1,7 +1,8 @@
-import { createDriver } from './driver';
-import { startTestServices } from './startTestServices';
 import { createNodeDependencies } from '../../dev/node/createNodeDependencies';
 import type { LimiterChanges } from '../../src/services/limiter/limiterService';
+
+import { createDriver } from './driver';
+import { startTestServices } from './startTestServices';
 
 /** Starts the services with the limiter on, by default at 50 km/h with a sound. */
 export async function startLimiter(changes: LimiterChanges = {}, dependencies = createNodeDependencies()) {

@@ -1,11 +1,12 @@
-import { createDriver } from './driver';
-import { startTestServices } from './startTestServices';
 import { createNodeDependencies } from '../../dev/node/createNodeDependencies';
 import { listFinishedTrips } from '../../dev/node/listFinishedTrips';
 import { createFaultyConnection } from '../../dev/standins/faultyConnection';
 import { listTripPoints } from '../../src/database/tripPointRepository';
 import { getTrip } from '../../src/database/tripRepository';
 import type { Coordinate } from '../../src/utils/geo';
+
+import { createDriver } from './driver';
+import { startTestServices } from './startTestServices';
 
 export const MINUTE_S = 60;
 export const HOUR_S = 3600;

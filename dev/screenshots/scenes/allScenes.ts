@@ -2,6 +2,6 @@ import { DASHBOARD_SCENES } from './dashboard';
 import { EXPORT_SCENES } from './export';
 import { HISTORY_SCENES } from './history';
 import { OBD_SCENES } from './obd';
-import { PLATFORM_SCENES } from './platform';
+import { SETTINGS_SCENES } from './settings';
 
-export const SCENES = [...DASHBOARD_SCENES, ...PLATFORM_SCENES, ...OBD_SCENES, ...HISTORY_SCENES, ...EXPORT_SCENES];
+export const SCENES = [...DASHBOARD_SCENES, ...SETTINGS_SCENES, ...OBD_SCENES, ...HISTORY_SCENES, ...EXPORT_SCENES];

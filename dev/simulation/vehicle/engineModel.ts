@@ -1,5 +1,6 @@
-import type { PidData } from './elm327';
 import { KMH_PER_MPS, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../../src/constants/units';
+
+import type { PidData } from './elm327';
 
 const IDLE_RPM = 780;
 const UPSHIFT_RPM = 2700;

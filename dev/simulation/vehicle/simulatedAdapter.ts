@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createElm327, type PidData } from './elm327';
-import { createEngineModel } from './engineModel';
-import { createMemoryLink, type MemoryLink } from './memoryLink';
 import type { TimeSource } from '../../../src/services/clock/clock';
 import type { ObdDependencies } from '../../../src/services/obd/obdService';
 import { createTransport, type ObdTransport } from '../../../src/services/obd/transport/obdTransport';
 import { createFakeBluetoothSource, type FakeBluetoothSource } from '../../standins/fakeBluetoothSource';
+
+import { createElm327, type PidData } from './elm327';
+import { createEngineModel } from './engineModel';
+import { createMemoryLink, type MemoryLink } from './memoryLink';
 
 export const REPLY_LATENCY_MS = 80;
 

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 
+import { timeSource } from '../../../src/device/timeSource';
+
 import { createElm327, type Elm327Options } from './elm327';
 import { REPLY_LATENCY_MS } from './simulatedAdapter';
-import { timeSource } from '../../../src/device/timeSource';
 
 export interface TcpSimulator {
   host: string;

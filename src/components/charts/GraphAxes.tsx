@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+
 import { formatCompactNumber, getQuantityText, type FormatPosition } from './graphLabels';
 import type { GraphLane, GraphModel } from './graphModel';
 

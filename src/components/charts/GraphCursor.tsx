@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { GraphModel } from './graphModel';
-import { SERIES_COLORS } from './seriesColors';
 import type { TripSample } from '../../database/tripSeriesRepository';
 import { radius } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
+
+import type { GraphModel } from './graphModel';
+import { SERIES_COLORS } from './seriesColors';
 
 const LINE_WIDTH = 1.5;
 const DOT_SIZE = 12;

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { useAppTheme } from '../../theme/useAppTheme';
+
 import type { GraphModel } from './graphModel';
 import { SERIES_COLORS } from './seriesColors';
-import { useAppTheme } from '../../theme/useAppTheme';
 
 const AREA_OPACITY = 0.14;
 

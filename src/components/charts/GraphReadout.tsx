@@ -7,6 +7,7 @@ import { spacing } from '../../theme/tokens';
 import type { Quantity } from '../../utils/formatter';
 import { AppText } from '../AppText';
 import { StatRow, StatTile } from '../StatTile';
+
 import { SERIES_COLORS } from './seriesColors';
 
 /** In a narrower card, four values of the regular size would touch. */

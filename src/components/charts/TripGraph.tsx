@@ -13,6 +13,7 @@ import type { TripSeries } from '../../services/history/tripSeries';
 import { spacing } from '../../theme/tokens';
 import { joinQuantity, MISSING_VALUE } from '../../utils/formatter';
 import { Card } from '../Card';
+
 import type { CursorStore } from './cursorStore';
 import { PositionAxisLabels, VALUE_AXIS_WIDTH, ValueAxisLabels } from './GraphAxes';
 import { GraphCursor } from './GraphCursor';

@@ -1,13 +1,14 @@
 import { extent } from 'd3-array';
 import type { TFunction } from 'i18next';
 
-import type { GraphAxis } from './graphGeometry';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../constants/units';
 import type { Trip } from '../../database/entities';
 import type { SeriesName, TripSample } from '../../database/tripSeriesRepository';
 import { formatTileTime, formatTripDistance } from '../../services/history/historyLabels';
 import type { LineRuns } from '../../services/history/tripSeries';
 import { joinQuantity, MISSING_VALUE, type Formatter, type Quantity } from '../../utils/formatter';
+
+import type { GraphAxis } from './graphGeometry';
 
 // Outside this range, clock times along the axis would repeat, so it shows the time since the start.
 const MIN_CLOCK_AXIS_MS = 5 * MS_PER_MINUTE;

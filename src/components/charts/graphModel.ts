@@ -1,3 +1,6 @@
+import type { SeriesName } from '../../database/tripSeriesRepository';
+import type { LinePoint, LineRuns, TripSeries } from '../../services/history/tripSeries';
+
 import {
   buildLinePaths,
   createValueAxis,
@@ -6,8 +9,6 @@ import {
   type LinePaths,
   type ValueAxis,
 } from './graphGeometry';
-import type { SeriesName } from '../../database/tripSeriesRepository';
-import type { LinePoint, LineRuns, TripSeries } from '../../services/history/tripSeries';
 
 const SINGLE_LANE_HEIGHT = 112;
 const COMPARED_LANE_HEIGHT = 58;

@@ -6,6 +6,7 @@ import { useObdState } from '../../hooks/useObdState';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
+
 import { EngineReadingsCard } from './EngineReadingsCard';
 import { useConnectionSummary } from './useConnectionSummary';
 

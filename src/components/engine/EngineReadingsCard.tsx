@@ -10,6 +10,7 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { joinQuantity, MISSING_VALUE, type Quantity } from '../../utils/formatter';
 import { Card } from '../Card';
 import { QuantityText, StatRow, StatTile } from '../StatTile';
+
 import { FuelNote } from './FuelNote';
 import { RpmBar } from './RpmBar';
 

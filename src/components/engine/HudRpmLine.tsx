@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import { RpmBar } from './RpmBar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useObdState } from '../../hooks/useObdState';
 import { fonts } from '../../theme/fonts';
 import { applyOpacity, HUD_COLORS } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
+
+import { RpmBar } from './RpmBar';
 
 const BAR_COLORS = {
   lit: HUD_COLORS.foreground,

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactList, type Fact } from './FactList';
 import type { LogSummary } from '../../database/backupRepository';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinQuantity } from '../../utils/formatter';
 import type { LocalDate } from '../../utils/localDate';
+
+import { FactList, type Fact } from './FactList';
 
 interface BackupContentsProps {
   log: LogSummary;

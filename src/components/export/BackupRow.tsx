@@ -9,6 +9,7 @@ import { useVehicles } from '../../hooks/useVehicles';
 import { AppDialog } from '../AppDialog';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
+
 import { BackupContents } from './BackupContents';
 import { useFileOperation } from './useFileOperation';
 

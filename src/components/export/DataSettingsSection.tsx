@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
+
 import { BackupRow } from './BackupRow';
 import { ImportRow } from './ImportRow';
 import { useRestore } from './useRestore';

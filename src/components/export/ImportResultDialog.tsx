@@ -10,6 +10,7 @@ import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+
 import { FactList } from './FactList';
 
 const MAX_LISTED_FILE_COUNT = 20;

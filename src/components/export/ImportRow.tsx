@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { VEHICLE_ICONS } from '../Icon';
 import { ListRow, RadioRow } from '../ListRow';
+
 import { ImportResultDialog } from './ImportResultDialog';
 import { useFileOperation } from './useFileOperation';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DateRange, VehicleFilter } from '../../database/tripFilter';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
+
 import { useFileOperation } from './useFileOperation';
 
 interface MileageReportButtonProps {

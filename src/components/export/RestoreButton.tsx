@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
+
 import { useRestore } from './useRestore';
 
 export function RestoreButton(): ReactElement {

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+
 import { useFileOperation } from './useFileOperation';
 
 export function ShareTripButton({ tripId }: { tripId: string }): ReactElement {

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressDialog } from './ProgressDialog';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { describeProblem } from '../../services/export/describeProblem';
 import { InputFileError } from '../../services/export/inputFileError';
 import { OperationCancelledError, type OperationOptions } from '../../services/export/operation';
+
+import { ProgressDialog } from './ProgressDialog';
 
 type OperationKind = 'export' | 'backup' | 'restore' | 'import';
 

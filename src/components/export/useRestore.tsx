@@ -12,6 +12,7 @@ import type { InputFile } from '../../services/export/files';
 import { getLocalDate } from '../../utils/localDate';
 import { AppDialog } from '../AppDialog';
 import { Button } from '../Button';
+
 import { BackupContents } from './BackupContents';
 import { useFileOperation } from './useFileOperation';
 

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { applyOpacity } from '../../theme/themes';
 import { useAppTheme } from '../../theme/useAppTheme';
+
 import type { DialProps } from './dialProps';
 import { ARC_LENGTH, CENTER, createArcPath, createRadialPath, VIEW_BOX } from './gaugeGeometry';
 import { GaugePointer } from './GaugePointer';

@@ -3,6 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { applyOpacity, CLASSIC_DIAL_COLORS } from '../../theme/themes';
 import { useAppTheme } from '../../theme/useAppTheme';
+
 import type { DialProps } from './dialProps';
 import { CENTER, createArcPath, createRadialPath, VIEW_BOX } from './gaugeGeometry';
 import { GaugePointer } from './GaugePointer';

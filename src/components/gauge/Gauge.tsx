@@ -6,6 +6,7 @@ import { useSettings } from '../../hooks/useSettings';
 import type { AppTheme } from '../../theme/themes';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { convertSpeedFromKmh } from '../../utils/units';
+
 import { ArcDial } from './ArcDial';
 import { ClassicDial } from './ClassicDial';
 import { GaugeReadout } from './GaugeReadout';

@@ -10,6 +10,7 @@ import { radius } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
 import { getNumberStyle } from '../AppText';
+
 import { VIEW_BOX_SIZE } from './gaugeGeometry';
 
 /** The vertical center and font size of each line, in view box units. */

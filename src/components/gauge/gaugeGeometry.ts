@@ -3,7 +3,7 @@
 export const VIEW_BOX_SIZE = 360;
 export const VIEW_BOX = `0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`;
 export const CENTER = VIEW_BOX_SIZE / 2;
-export const ARC_RADIUS = 168;
+const ARC_RADIUS = 168;
 
 const SWEEP_DEGREES = 250;
 

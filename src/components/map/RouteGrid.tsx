@@ -10,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
 import { AppText } from '../AppText';
+
 import type { TileMapProps } from './mapProvider';
 import { getMapScale } from './mapScale';
 import { MARKER_SIZE } from './MarkerIcon';

@@ -9,6 +9,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
 import { AppText } from '../AppText';
+
 import { useMapProvider, type MapMarker, type TileMapProps } from './mapProvider';
 import { MarkerIcon, type MarkerKind } from './MarkerIcon';
 import { createRouteLines, getRouteRegion, type RoutePoint } from './routeGeometry';

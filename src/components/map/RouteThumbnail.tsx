@@ -2,10 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { buildRoutePath, createRouteProjection, getRouteRegion } from './routeGeometry';
 import type { Coordinate } from '../../database/entities';
 import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
+
+import { buildRoutePath, createRouteProjection, getRouteRegion } from './routeGeometry';
 
 const SIZE = { width: 52, height: 52 };
 

@@ -1,10 +1,11 @@
 import { extent, groups, mean, range } from 'd3-array';
 import { line } from 'd3-shape';
 
-import type { MapRegion, RouteLine } from './mapProvider';
 import type { Coordinate, TripPoint } from '../../database/entities';
 import type { Size } from '../../hooks/useLayoutSize';
 import { getMetersPerDegreeLongitude, METERS_PER_DEGREE_LATITUDE, unwrapLongitude } from '../../utils/geo';
+
+import type { MapRegion, RouteLine } from './mapProvider';
 
 /** Each colored stretch is a native overlay on the tile map, so their number is bounded. */
 const MAX_STRETCH_COUNT = 120;

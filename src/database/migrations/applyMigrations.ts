@@ -1,4 +1,5 @@
 import { getFirstRow, type SqlExecutor } from '../sqlConnection';
+
 import { INITIAL_SCHEMA } from './initialSchema';
 
 /** The migration at index N upgrades schema version N to N + 1. Append to this list; never edit a released entry. */

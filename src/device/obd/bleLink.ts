@@ -1,7 +1,8 @@
 import { BleError, BleErrorCode, type BleManager, type Characteristic, type Subscription } from 'react-native-ble-plx';
 
-import { selectSerialCharacteristics } from './bleCharacteristics';
 import type { SerialLink } from '../../services/obd/transport/obdTransport';
+
+import { selectSerialCharacteristics } from './bleCharacteristics';
 
 const ALREADY_CLOSED_CODES = [
   BleErrorCode.DeviceNotConnected,

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { ScanMode, State, type BleManager } from 'react-native-ble-plx';
 
-import { listPairedDevices } from './classicLink';
 import type { BluetoothSource, BluetoothStatus } from '../../services/obd/bluetoothSource';
+
+import { listPairedDevices } from './classicLink';
 
 /** Android 12. Earlier versions grant Bluetooth at installation. */
 const FIRST_RUNTIME_PERMISSION_API_LEVEL = 31;

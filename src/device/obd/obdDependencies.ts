@@ -1,12 +1,13 @@
 import { BleManager } from 'react-native-ble-plx';
 
+import type { AdapterAddress } from '../../database/adapterRepository';
+import type { ObdDependencies } from '../../services/obd/obdService';
+import { createTransport, type SerialLink } from '../../services/obd/transport/obdTransport';
+
 import { createBleLink } from './bleLink';
 import { createBluetoothSource } from './bluetoothSource';
 import { createClassicLink } from './classicLink';
 import { createTcpLink } from './tcpLink';
-import type { AdapterAddress } from '../../database/adapterRepository';
-import type { ObdDependencies } from '../../services/obd/obdService';
-import { createTransport, type SerialLink } from '../../services/obd/transport/obdTransport';
 
 export function createDeviceObdDependencies(): ObdDependencies {
   let manager: BleManager | undefined;

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AdapterHelp } from './AdapterHelp';
-import { ConnectionCard } from './ConnectionCard';
-import { TransportTabs } from './TransportTabs';
 import { Button } from '../../components/Button';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -12,6 +9,10 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useObdState } from '../../hooks/useObdState';
 import { useServices } from '../../hooks/useServices';
 import { useActiveVehicle } from '../../hooks/useVehicles';
+
+import { AdapterHelp } from './AdapterHelp';
+import { ConnectionCard } from './ConnectionCard';
+import { TransportTabs } from './TransportTabs';
 
 export function AdapterScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { DeviceRow } from './DeviceRow';
-import { useNearbyDevices } from './useNearbyDevices';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -11,6 +9,9 @@ import { useAction } from '../../hooks/useAction';
 import { usePairedDevices } from '../../hooks/useBluetooth';
 import { useServices } from '../../hooks/useServices';
 import { useAppTheme } from '../../theme/useAppTheme';
+
+import { DeviceRow } from './DeviceRow';
+import { useNearbyDevices } from './useNearbyDevices';
 
 /** Mount it only while Bluetooth is permitted and on: Android throws when devices are listed without the permission. */
 export function BluetoothDevices(): ReactElement {

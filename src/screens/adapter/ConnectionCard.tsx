@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SupportedReadings } from './SupportedReadings';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +13,8 @@ import { useServices } from '../../hooks/useServices';
 import type { AdapterChoice, ObdFailure } from '../../store/obdStore';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
+
+import { SupportedReadings } from './SupportedReadings';
 
 /** The Bluetooth tab explains these, with the button that resolves them. */
 const BLUETOOTH_FAILURES: ObdFailure[] = ['bluetoothDenied', 'bluetoothOff', 'bluetoothUnsupported'];

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BluetoothDevices } from './BluetoothDevices';
-import { WifiForm } from './WifiForm';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,6 +8,9 @@ import { LoadFailedState, LoadingState, MessageState } from '../../components/Me
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useBluetoothStatus, useChangeBluetoothStatus } from '../../hooks/useBluetooth';
 import { useObdState } from '../../hooks/useObdState';
+
+import { BluetoothDevices } from './BluetoothDevices';
+import { WifiForm } from './WifiForm';
 
 type Tab = 'bluetooth' | 'wifi';
 

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { createWifiSchema } from './wifiSchema';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -12,6 +11,8 @@ import { DEFAULT_WIFI_ADDRESS } from '../../constants/adapter';
 import { useObdState } from '../../hooks/useObdState';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
+
+import { createWifiSchema } from './wifiSchema';
 
 export function WifiForm(): ReactElement {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { getLocationProblem } from '../../services/permissions/locationProblem';
 import type { GpsFix } from '../../store/liveStore';
 import type { ColorName } from '../../theme/themes';
 import { joinQuantity } from '../../utils/formatter';
+
 import { usePillStyles } from './usePillStyles';
 
 const ICONS: Record<GpsFix | 'off', { name: IconName; color: ColorName }> = {

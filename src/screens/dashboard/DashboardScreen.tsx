@@ -12,6 +12,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { useActiveVehicle } from '../../hooks/useVehicles';
 import { getLocationProblem } from '../../services/permissions/locationProblem';
 import { spacing, TAB_BUTTON_OVERHANG } from '../../theme/tokens';
+
 import { AccuracyBadge } from './AccuracyBadge';
 import { CompactDriveButtons, DriveButtons } from './DriveButtons';
 import { LiveGauge } from './LiveGauge';

@@ -17,6 +17,7 @@ import { applyOpacity } from '../../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { getDisplayedSpeed } from '../../utils/units';
+
 import { selectLimitKmh } from './selectLimitKmh';
 
 interface LimiterStatus {

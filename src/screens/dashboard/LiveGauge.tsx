@@ -8,6 +8,7 @@ import { useLiveState } from '../../hooks/useLiveState';
 import { useRunningOdometer } from '../../hooks/useRunningOdometer';
 import { useSettings } from '../../hooks/useSettings';
 import { useAppTheme } from '../../theme/useAppTheme';
+
 import { selectLimitKmh } from './selectLimitKmh';
 
 const MIN_HEIGHT = 224;

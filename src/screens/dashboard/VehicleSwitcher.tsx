@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { useStopTrip } from '../../hooks/useStopTrip';
 import { useActiveVehicle, useVehicles } from '../../hooks/useVehicles';
+
 import { usePillStyles } from './usePillStyles';
 
 export function VehicleSwitcher(): ReactElement {

@@ -7,8 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HudHint } from './HudHint';
-import { HudSpeed } from './HudSpeed';
 import { HudRpmLine } from '../../components/engine/HudRpmLine';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,6 +16,9 @@ import type { StackRoutes } from '../../navigation/routes';
 import { HUD_COLORS } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
 import { joinQuantity } from '../../utils/formatter';
+
+import { HudHint } from './HudHint';
+import { HudSpeed } from './HudSpeed';
 
 export function HudScreen({ navigation }: StackScreenProps<StackRoutes, 'Hud'>): ReactElement {
   // Releasing the lock rejects when Android has already destroyed the activity.

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
+import { SpeedLimitSign } from '../../components/SpeedLimitSign';
+import { fonts } from '../../theme/fonts';
+import { HUD_COLORS } from '../../theme/themes';
+
 import {
   ASCENT,
   CAPTION_HEIGHT,
@@ -10,9 +14,6 @@ import {
   LINE_HEIGHT,
   measureSpeedText,
 } from './hudLayout';
-import { SpeedLimitSign } from '../../components/SpeedLimitSign';
-import { fonts } from '../../theme/fonts';
-import { HUD_COLORS } from '../../theme/themes';
 
 // Fractions of the digits' font size.
 const CAPTION_FONT_SIZE = 0.12;

@@ -2,8 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSteppedLimit, MAX_LIMIT, MIN_LIMIT, parseLimit } from './limitInput';
-import { LimitSignInput } from './LimitSignInput';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +15,9 @@ import { applyOpacity } from '../../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { convertSpeedToKmh, getDisplayedSpeed, getSpeedFractionDigits } from '../../utils/units';
+
+import { getSteppedLimit, MAX_LIMIT, MIN_LIMIT, parseLimit } from './limitInput';
+import { LimitSignInput } from './LimitSignInput';
 
 /** Hiding Android's keyboard does not blur the field, so a typed limit is also saved after this pause. */
 const TYPING_PAUSE_MS = 1500;

@@ -2,8 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackgroundAlertBanner } from './BackgroundAlertBanner';
-import { LimitCard } from './LimitCard';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -17,6 +15,9 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useServices } from '../../hooks/useServices';
 import { useActiveVehicle } from '../../hooks/useVehicles';
+
+import { BackgroundAlertBanner } from './BackgroundAlertBanner';
+import { LimitCard } from './LimitCard';
 
 const ALERT_ICONS: Record<AlertType, IconName> = { sound: 'volume-high', vibration: 'vibrate', flash: 'flash' };
 

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PeriodCard } from './PeriodCard';
-import { VehicleTotalsCard } from './VehicleTotalsCard';
 import { MileageReportButton } from '../../components/export/MileageReportButton';
 import { LoadFailedState, LoadingState } from '../../components/MessageState';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -17,6 +15,9 @@ import { useVehicleFilter } from '../../hooks/useVehicleFilter';
 import { containsDate, getPeriod, PERIOD_KINDS, type Period, type PeriodKind } from '../../services/history/periods';
 import { spacing } from '../../theme/tokens';
 import type { LocalDate } from '../../utils/localDate';
+
+import { PeriodCard } from './PeriodCard';
+import { VehicleTotalsCard } from './VehicleTotalsCard';
 
 export function OdometerScreen(): ReactElement {
   const { t } = useTranslation();

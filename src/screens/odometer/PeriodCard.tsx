@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeBar } from './periodBars';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { BarChart, type Bar } from '../../components/charts/BarChart';
@@ -16,6 +15,8 @@ import type { PeriodBar, PeriodTotals } from '../../services/history/periodTotal
 import { spacing } from '../../theme/tokens';
 import { joinQuantity, type Quantity } from '../../utils/formatter';
 import type { LocalDate } from '../../utils/localDate';
+
+import { describeBar } from './periodBars';
 
 const MINUTES_PER_HOUR = 60;
 

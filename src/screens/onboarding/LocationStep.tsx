@@ -7,6 +7,7 @@ import { IconDisc } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+
 import { OnboardingStep } from './OnboardingStep';
 import { SampleGauge } from './SampleGauge';
 

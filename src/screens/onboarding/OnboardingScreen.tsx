@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { createVehicleIdentitySchema, type VehicleIdentity } from '../vehicles/vehicleSchema';
+
 import { BackgroundLocationStep, LocationStep } from './LocationStep';
 import { UnitStep } from './UnitStep';
 import { VehicleStep } from './VehicleStep';

@@ -6,6 +6,7 @@ import { ListCard } from '../../components/Card';
 import { RadioRow } from '../../components/ListRow';
 import { SPEED_UNITS } from '../../constants/units';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+
 import { OnboardingStep } from './OnboardingStep';
 import { SampleGauge } from './SampleGauge';
 

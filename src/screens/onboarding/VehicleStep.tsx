@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { showsEnginePanelByDefault } from '../../services/vehicles/vehicleService';
 import { VehicleIdentityFields } from '../vehicles/VehicleIdentityFields';
 import type { VehicleIdentity } from '../vehicles/vehicleSchema';
+
 import { OnboardingStep } from './OnboardingStep';
 
 /** Onboarding ends as soon as a vehicle exists, whether it was entered or restored. */

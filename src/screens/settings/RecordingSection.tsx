@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccuracyFilterRow } from './AccuracyFilterRow';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { SwitchRow } from '../../components/ListRow';
@@ -10,6 +9,8 @@ import { useAction } from '../../hooks/useAction';
 import { useLiveState } from '../../hooks/useLiveState';
 import { useRequestBackgroundLocation } from '../../hooks/useRequestBackgroundLocation';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+
+import { AccuracyFilterRow } from './AccuracyFilterRow';
 
 export function RecordingSection(): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionsSection } from './PermissionsSection';
-import { RecordingSection } from './RecordingSection';
-import { ThemeSection } from './ThemeSection';
-import { EngineUnitsSection, SpeedUnitSection } from './UnitSections';
-import { VehiclesSection } from './VehiclesSection';
 import { ListCard } from '../../components/Card';
 import { DataSettingsSection } from '../../components/export/DataSettingsSection';
 import { ListRow, SwitchRow } from '../../components/ListRow';
@@ -14,6 +9,12 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+
+import { PermissionsSection } from './PermissionsSection';
+import { RecordingSection } from './RecordingSection';
+import { ThemeSection } from './ThemeSection';
+import { EngineUnitsSection, SpeedUnitSection } from './UnitSections';
+import { VehiclesSection } from './VehiclesSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

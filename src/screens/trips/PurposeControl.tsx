@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PURPOSE_ICONS } from './purposeIcons';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TRIP_PURPOSES, type TripPurpose } from '../../database/entities';
+
+import { PURPOSE_ICONS } from './purposeIcons';
 
 interface PurposeControlProps {
   /** The label of the segment whose value is null. */

@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createCursorStore } from '../../components/charts/cursorStore';
+import { ScreenScrollView } from '../../components/Screen';
+import type { Trip } from '../../database/entities';
+import { useTripSeries } from '../../hooks/useTrip';
+import type { StackRoutes } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+
 import { DrivingStyleCard } from './DrivingStyleCard';
 import { TripGraphs } from './TripGraphs';
 import { TripHeader } from './TripHeader';
@@ -11,12 +18,6 @@ import { TripLoader } from './TripLoader';
 import { TripMap } from './TripMap';
 import { TripNoteCard } from './TripNoteCard';
 import { TripSummaryCard } from './TripSummaryCard';
-import { createCursorStore } from '../../components/charts/cursorStore';
-import { ScreenScrollView } from '../../components/Screen';
-import type { Trip } from '../../database/entities';
-import { useTripSeries } from '../../hooks/useTrip';
-import type { StackRoutes } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
 
 const MAP_HEIGHT_FRACTION = 0.24;
 const MIN_MAP_HEIGHT = 170;

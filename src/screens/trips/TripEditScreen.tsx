@@ -5,8 +5,6 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PurposeControl } from './PurposeControl';
-import { TripLoader } from './TripLoader';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
@@ -17,6 +15,9 @@ import { useSaveTripDetails } from '../../hooks/useTrip';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { StackRoutes } from '../../navigation/routes';
 import { createTripDetailsSchema } from '../../services/history/tripDetailsSchema';
+
+import { PurposeControl } from './PurposeControl';
+import { TripLoader } from './TripLoader';
 
 export function TripEditScreen({ route }: StackScreenProps<StackRoutes, 'TripEdit'>): ReactElement {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { TripRow } from './TripRow';
-import { useConfirmTripDeletion } from './useConfirmTripDeletion';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LoadFailedState, LoadingState, MessageState } from '../../components/MessageState';
@@ -17,6 +15,9 @@ import { formatDayLabel, formatTripDistance, type LabelContext } from '../../ser
 import type { TripLogDay } from '../../services/history/tripLog';
 import { spacing, TAB_BUTTON_OVERHANG } from '../../theme/tokens';
 import { joinQuantity } from '../../utils/formatter';
+
+import { TripRow } from './TripRow';
+import { useConfirmTripDeletion } from './useConfirmTripDeletion';
 
 /** In screen heights. Each row has gesture handlers and a drawing, so fewer are kept than the default of 21. */
 const RENDER_WINDOW_SIZE = 7;

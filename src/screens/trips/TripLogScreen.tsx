@@ -3,8 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PurposeControl } from './PurposeControl';
-import { TripList } from './TripList';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LoadFailedState, LoadingState, MessageState } from '../../components/MessageState';
@@ -16,6 +14,9 @@ import { ALL_VEHICLES } from '../../database/tripFilter';
 import { useTripLogOverview } from '../../hooks/useTripLog';
 import { useVehicleFilter } from '../../hooks/useVehicleFilter';
 import { spacing } from '../../theme/tokens';
+
+import { PurposeControl } from './PurposeControl';
+import { TripList } from './TripList';
 
 export function TripLogScreen(): ReactElement {
   const { t } = useTranslation();

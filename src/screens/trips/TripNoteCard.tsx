@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PURPOSE_ICONS } from './purposeIcons';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import type { Trip } from '../../database/entities';
+
+import { PURPOSE_ICONS } from './purposeIcons';
 
 /** The trip's purpose and note, or an invitation to add them. */
 export function TripNoteCard({ trip: { id, purpose, note } }: { trip: Trip }): ReactElement {

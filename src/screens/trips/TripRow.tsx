@@ -3,9 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DeletableRow } from './DeletableRow';
-import { PURPOSE_ICONS } from './purposeIcons';
-import { useVehicleName } from './useVehicleName';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RouteThumbnail } from '../../components/map/RouteThumbnail';
@@ -16,6 +13,10 @@ import { formatTripDistance } from '../../services/history/historyLabels';
 import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
 import { joinQuantity } from '../../utils/formatter';
+
+import { DeletableRow } from './DeletableRow';
+import { PURPOSE_ICONS } from './purposeIcons';
+import { useVehicleName } from './useVehicleName';
 
 const BADGE_SIZE = 15;
 

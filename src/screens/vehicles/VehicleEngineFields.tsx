@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { VehicleFormValues } from './vehicleSchema';
 import { ListCard } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { SwitchRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FUEL_TYPES } from '../../database/entities';
+
+import type { VehicleFormValues } from './vehicleSchema';
 
 export function VehicleEngineFields(): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteVehicleButton } from './DeleteVehicleButton';
-import { VehicleEngineFields } from './VehicleEngineFields';
-import { VehicleIdentityFields } from './VehicleIdentityFields';
-import { createVehicleSchema, type VehicleFormValues } from './vehicleSchema';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
@@ -22,6 +18,11 @@ import { useVehicleOdometers, useVehicles } from '../../hooks/useVehicles';
 import type { StackRoutes } from '../../navigation/routes';
 import { showsEnginePanelByDefault, type VehicleInput } from '../../services/vehicles/vehicleService';
 import { joinQuantity } from '../../utils/formatter';
+
+import { DeleteVehicleButton } from './DeleteVehicleButton';
+import { VehicleEngineFields } from './VehicleEngineFields';
+import { VehicleIdentityFields } from './VehicleIdentityFields';
+import { createVehicleSchema, type VehicleFormValues } from './vehicleSchema';
 
 function getDefaultValues(vehicle: Vehicle | undefined, languageTag: string): VehicleFormValues {
   return {

@@ -3,7 +3,6 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { VehicleIdentity } from './vehicleSchema';
 import { AppText } from '../../components/AppText';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon, VEHICLE_ICONS } from '../../components/Icon';
@@ -13,6 +12,8 @@ import { VEHICLE_TYPES, type VehicleType } from '../../database/entities';
 import { applyOpacity } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useAppTheme';
+
+import type { VehicleIdentity } from './vehicleSchema';
 
 interface VehicleIdentityFieldsProps {
   onTypeChange?: (type: VehicleType) => void;

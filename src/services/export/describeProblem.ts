@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_GPX_SIZE_MB } from './gpx/gpxImport';
-import type { InputFileProblem } from './inputFileError';
 import { MIN_TRIP_DISTANCE_M } from '../../constants/trips';
 import { joinQuantity, type Formatter } from '../../utils/formatter';
+
+import { MAX_GPX_SIZE_MB } from './gpx/gpxImport';
+import type { InputFileProblem } from './inputFileError';
 
 /** Returns the message that tells the user why a file was refused. */
 export function describeProblem(problem: InputFileProblem, translate: TFunction, formatter: Formatter): string {

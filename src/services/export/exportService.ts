@@ -5,6 +5,7 @@ import type { DateRange, VehicleFilter } from '../../database/tripFilter';
 import { getTrip } from '../../database/tripRepository';
 import { getLocalDate } from '../../utils/localDate';
 import type { Service, ServiceContext } from '../serviceContext';
+
 import { createBackupReader } from './backup/backupReader';
 import type { BackupHeader } from './backup/backupSchema';
 import { writeBackup } from './backup/backupWriter';

@@ -1,6 +1,7 @@
-import { computeImpliedSpeedKmh, getAccuracyM, isSignalGap, type TimedPosition } from './fixMath';
 import { MIN_MOVING_SPEED_KMH } from '../../constants/trips';
 import { computeDistanceM } from '../../utils/geo';
+
+import { computeImpliedSpeedKmh, getAccuracyM, isSignalGap, type TimedPosition } from './fixMath';
 
 const HISTORY_DURATION_MS = 10_000;
 const MIN_HISTORY_LENGTH = 3;

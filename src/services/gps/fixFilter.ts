@@ -1,7 +1,8 @@
+import { isValidCoordinate } from '../../utils/geo';
+
 import type { LocationFix } from './locationSource';
 import { createPositionFilter } from './positionFilter';
 import { createSpeedFilter, type AcceptedFix } from './speedFilter';
-import { isValidCoordinate } from '../../utils/geo';
 
 export interface FixFilter {
   /** Returns the fixes that are now accepted, oldest first: usually `fix` alone, with its speed. */

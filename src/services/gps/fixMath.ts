@@ -1,6 +1,7 @@
-import type { LocationFix } from './locationSource';
 import { KMH_PER_MPS, MS_PER_SECOND } from '../../constants/units';
 import { computeDistanceM } from '../../utils/geo';
+
+import type { LocationFix } from './locationSource';
 
 /** A longer interval between two fixes is a signal gap. */
 export const MAX_FIX_INTERVAL_MS = 5000;

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '../../constants/units';
 import type { ServiceContext } from '../serviceContext';
+
 import { createFixFilter } from './fixFilter';
 import { createLiveSpeed } from './liveSpeed';
 import type { LocationFix } from './locationSource';

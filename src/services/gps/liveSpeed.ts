@@ -1,5 +1,6 @@
 import type { CancelTimer } from '../clock/clock';
 import type { ServiceContext } from '../serviceContext';
+
 import { MAX_FIX_INTERVAL_MS } from './fixMath';
 import type { AcceptedFix } from './speedFilter';
 

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { LiveState } from '../../store/liveStore';
 import type { CancelTimer } from '../clock/clock';
 import type { ServiceContext } from '../serviceContext';
+
 import type { LocationSource } from './locationSource';
 
 const RETRY_INTERVAL_MS = 10_000;

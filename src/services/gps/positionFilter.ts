@@ -1,7 +1,8 @@
-import { computeImpliedSpeedKmh, computeTravelM, getAccuracyM, MAX_VEHICLE_SPEED_KMH } from './fixMath';
-import type { LocationFix } from './locationSource';
 import { KMH_PER_MPS } from '../../constants/units';
 import { computeDistanceM } from '../../utils/geo';
+
+import { computeImpliedSpeedKmh, computeTravelM, getAccuracyM, MAX_VEHICLE_SPEED_KMH } from './fixMath';
+import type { LocationFix } from './locationSource';
 
 /** How much faster than its known speed a vehicle may have been between two fixes. */
 const SPEED_MARGIN_KMH = 50;

@@ -1,5 +1,6 @@
-import type { LocationFix } from './locationSource';
 import { MS_PER_MINUTE } from '../../constants/units';
+
+import type { LocationFix } from './locationSource';
 
 /** The newest fix of a location event is normally this close to its arrival. */
 const MAX_LATENCY_MS = 2000;

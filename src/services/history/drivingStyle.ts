@@ -1,6 +1,5 @@
 import { max, min, range, sum, tickStep } from 'd3-array';
 
-import { getMaxIntervalMs, type TripExtent } from './tripSeries';
 import type { SpeedUnit } from '../../constants/units';
 import type { Trip } from '../../database/entities';
 import type { SqlReader } from '../../database/sqlConnection';
@@ -11,6 +10,8 @@ import {
   convertSpeedToKmh,
   getSpeedFractionDigits,
 } from '../../utils/units';
+
+import { getMaxIntervalMs, type TripExtent } from './tripSeries';
 
 const TARGET_SPEED_BAND_COUNT = 4;
 const RPM_BAND_WIDTH = 1000;
@@ -39,7 +40,7 @@ function sumFuelL(rows: BandTotals[]): number {
   return sum(rows, (row) => row.fuelUsedL);
 }
 
-/** Returns the bands from the lowest to the highest that has any time. */
+/** Returns the bands from the lowest to the highest with a time above zero. */
 function createBands(rows: BandTotals[], getBandIndex: (row: BandTotals) => number | null, width: number): Band[] {
   const bandIndexes = rows.flatMap((row) => getBandIndex(row) ?? []);
   return range(min(bandIndexes) ?? 0, (max(bandIndexes) ?? -1) + 1).map((bandIndex) => {

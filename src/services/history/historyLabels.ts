@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { addDays, containsDate, getPeriod, type Period } from './periods';
 import type { Formatter, Quantity } from '../../utils/formatter';
 import type { LocalDate } from '../../utils/localDate';
+
+import { addDays, containsDate, getPeriod, type Period } from './periods';
 
 export interface LabelContext {
   formatter: Formatter;

@@ -1,6 +1,5 @@
 import { range, sum } from 'd3-array';
 
-import { containsDate, splitDateRange, type Period } from './periods';
 import type { SqlReader } from '../../database/sqlConnection';
 import type { TripFilter, VehicleFilter } from '../../database/tripFilter';
 import {
@@ -10,6 +9,8 @@ import {
   type GroupTotals,
   type TripTotals,
 } from '../../database/tripTotalsRepository';
+
+import { containsDate, splitDateRange, type Period } from './periods';
 
 export const HOURS_PER_BAR = 4;
 const HOURS_PER_DAY = 24;

@@ -2,6 +2,7 @@ import type { AlertType, LimiterConfig } from '../../database/entities';
 import { createEmitter, type Unsubscribe } from '../../utils/emitter';
 import { createFormatter, joinQuantity } from '../../utils/formatter';
 import type { ServiceContext } from '../serviceContext';
+
 import type { AlertPlayer } from './alertPlayer';
 
 export interface AlertDispatcher {

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../../utils/emitter';
 import { convertSpeedFromKmh, getDisplayedSpeed } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
+
 import { getNextLimitState, type LimitComparison, type LimitState } from './limitState';
 
 const ALERT_COOLDOWN_MS = 10_000;

@@ -4,6 +4,7 @@ import type { LimiterConfig, Vehicle } from '../../database/entities';
 import { getLimiterConfig, saveLimiterConfig } from '../../database/limiterRepository';
 import type { SqlReader } from '../../database/sqlConnection';
 import type { Service, ServiceContext } from '../serviceContext';
+
 import { createAlertDispatcher, type AlertDispatcher } from './alertDispatcher';
 import type { AlertPlayer } from './alertPlayer';
 import { startLimitMonitor } from './limitMonitor';

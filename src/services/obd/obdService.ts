@@ -9,6 +9,7 @@ import {
 } from '../../database/adapterRepository';
 import { createObdStore, type AdapterChoice, type ObdStore } from '../../store/obdStore';
 import type { Service, ServiceContext } from '../serviceContext';
+
 import type { BluetoothSource } from './bluetoothSource';
 import { createEngineReadings, type EngineReadings } from './engine/engineReadings';
 import { maintainConnection } from './session/maintainConnection';

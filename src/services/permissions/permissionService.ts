@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { CancelTimer } from '../clock/clock';
 import type { Service, ServiceContext } from '../serviceContext';
+
 import type { PermissionName, PermissionSource } from './permissionSource';
 
 /** Switching Location off in the quick settings raises no event, so the state is polled while the app is visible. */

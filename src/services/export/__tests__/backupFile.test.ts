@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { createBackup, readAllData, restoreBackup, startEmptyPhone } from './exportHelpers';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
+
+import { createBackup, readAllData, restoreBackup, startEmptyPhone } from './exportHelpers';
 
 const GZIP_HEADER_SIZE_BYTES = 10;
 

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { createBackup, readAllData, restoreBackup, startEmptyPhone } from './exportHelpers';
 import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
 import { THEME_NAMES } from '../../../constants/themes';
 import { CONSUMPTION_UNITS, SPEED_UNITS, TEMPERATURE_UNITS } from '../../../constants/units';
@@ -8,6 +7,8 @@ import { saveAdapter } from '../../../database/adapterRepository';
 import { ADAPTER_TRANSPORTS, ALERT_TYPES, FUEL_TYPES, TRIP_PURPOSES, VEHICLE_TYPES } from '../../../database/entities';
 import { saveLimiterConfig } from '../../../database/limiterRepository';
 import { saveVehicle } from '../../../database/vehicleRepository';
+
+import { createBackup, readAllData, restoreBackup, startEmptyPhone } from './exportHelpers';
 
 const createRecord: typeof fc.record = (model) => fc.record(model, { noNullPrototype: true });
 

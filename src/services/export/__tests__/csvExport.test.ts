@@ -1,11 +1,12 @@
 import { parse } from 'papaparse';
 
-import { decodeText, shareFile, type Phone } from './exportHelpers';
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertFinishedTrip, insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
 import { ALL_VEHICLES } from '../../../database/tripFilter';
+
+import { decodeText, shareFile, type Phone } from './exportHelpers';
 
 const WEEK = { firstDate: '2027-01-04', lastDate: '2027-01-10' };
 

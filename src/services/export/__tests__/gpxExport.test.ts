@@ -6,6 +6,7 @@ import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
 import { listTripPoints } from '../../../database/tripPointRepository';
 import { OperationCancelledError } from '../operation';
+
 import { cancelAtFraction, decodeText, importFiles, listTrips, shareFile, type Phone } from './exportHelpers';
 
 const ENGINE_SAMPLE = {

@@ -1,4 +1,3 @@
-import { cancelAtFraction, importFiles, importText, listTrips, readAllData } from './exportHelpers';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import {
   createGpxDocument,
@@ -8,6 +7,8 @@ import {
 } from '../../../../dev/simulation/sampleGpx';
 import { createMemoryInputFile } from '../../../../dev/standins/memoryFiles';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
+
+import { cancelAtFraction, importFiles, importText, listTrips, readAllData } from './exportHelpers';
 
 /** 2 km in 100 s. */
 const SEGMENT = createGpxSegment({ pointCount: 101 });

@@ -1,6 +1,7 @@
 import { createGpxDocument, createGpxTrack } from '../../../../dev/simulation/sampleGpx';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import type { InputFile } from '../files';
+
 import { importFiles, importText, readAllData } from './exportHelpers';
 
 const TRACK = createGpxTrack({ pointCount: 101 });

@@ -5,6 +5,7 @@ import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
 import { listTripPoints } from '../../../database/tripPointRepository';
 import type { OperationOptions } from '../operation';
+
 import { createBackup, importText, listTrips, restoreBackup, startEmptyPhone, type Phone } from './exportHelpers';
 
 const POINT_COUNT = 6000;

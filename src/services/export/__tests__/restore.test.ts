@@ -7,6 +7,7 @@ import { insertFinishedTrip, insertTripWithPoints } from '../../../../test/helpe
 import { getLimiterConfig, saveLimiterConfig } from '../../../database/limiterRepository';
 import { deleteTrip, updateTripDetails } from '../../../database/tripRepository';
 import { OperationCancelledError } from '../operation';
+
 import {
   cancelAtFraction,
   createBackup,

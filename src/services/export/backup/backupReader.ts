@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import type { FileReader } from '../files';
 import { readChunks } from '../inputFile';
 import { InputFileError } from '../inputFileError';
+
 import { BACKUP_VERSION, headerSchema, signatureSchema, type BackupHeader } from './backupSchema';
 
 const CHUNK_SIZE_BYTES = 16 * 1024;

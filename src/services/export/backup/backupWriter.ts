@@ -10,6 +10,7 @@ import type { ServiceContext } from '../../serviceContext';
 import type { CompleteStep } from '../operation';
 import type { FileWriter } from '../outputFile';
 import { forEachPointPage } from '../pointPages';
+
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,

@@ -6,6 +6,7 @@ import type { ServiceContext } from '../../serviceContext';
 import { InputFileError } from '../inputFileError';
 import type { CompleteStep } from '../operation';
 import { runStaged } from '../stagedTrips';
+
 import type { BackupReader } from './backupReader';
 import { pointPageSchema, tripSchema, type BackupTrip } from './backupSchema';
 import { restoreVehicles } from './restoreVehicles';

@@ -1,9 +1,10 @@
-import type { BackupVehicle } from './backupSchema';
 import { getVehicleAdapter, saveAdapter } from '../../../database/adapterRepository';
 import type { Vehicle } from '../../../database/entities';
 import { getLimiterConfig, saveLimiterConfig } from '../../../database/limiterRepository';
 import type { SqlExecutor } from '../../../database/sqlConnection';
 import { listVehicles, saveVehicle } from '../../../database/vehicleRepository';
+
+import type { BackupVehicle } from './backupSchema';
 
 export interface RestoredVehicles {
   /** By a vehicle's id in the backup, its id on this phone. */

@@ -6,6 +6,7 @@ import { convertDistanceFromMeters } from '../../../utils/units';
 import type { ServiceContext } from '../../serviceContext';
 import type { CompleteStep } from '../operation';
 import type { FileWriter } from '../outputFile';
+
 import { BYTE_ORDER_MARK, createCsvFormat, escapeFormula } from './csvFormat';
 
 const COLUMNS = ['date', 'start', 'end', 'title', 'vehicle', 'purpose', 'note', 'distance'] as const;

@@ -3,6 +3,7 @@ import type { ServiceContext } from '../../serviceContext';
 import type { CompleteStep } from '../operation';
 import type { FileWriter } from '../outputFile';
 import { forEachPointPage } from '../pointPages';
+
 import { BYTE_ORDER_MARK, createCsvFormat } from './csvFormat';
 
 const NUMERIC_COLUMNS: { header: string; field: keyof TripPoint; fractionDigits: number }[] = [

@@ -3,6 +3,7 @@ import type { ServiceContext } from '../../serviceContext';
 import type { InputFile } from '../files';
 import { InputFileError, type InputFileProblem } from '../inputFileError';
 import { OperationCancelledError, type CompleteStep } from '../operation';
+
 import { importGpxFile, type TrackCounts } from './gpxImport';
 
 export interface ImportResult {

@@ -3,6 +3,7 @@ import { isValidCoordinate } from '../../../utils/geo';
 import type { LocationFix } from '../../gps/locationSource';
 import { MAX_TRIP_NOTE_LENGTH, MAX_TRIP_TITLE_LENGTH } from '../../history/tripDetailsSchema';
 import type { InputFileProblem } from '../inputFileError';
+
 import type { GpxFields, GpxPoint } from './gpxParser';
 import { isValidUtcOffset, parseGpxNumber, parseGpxTime } from './gpxValues';
 

@@ -6,6 +6,7 @@ import { readChunks, readInputFile } from '../inputFile';
 import { InputFileError, type InputFileProblem } from '../inputFileError';
 import type { CompleteStep } from '../operation';
 import { runStaged } from '../stagedTrips';
+
 import { readTrackDetails, readTrackPoint } from './gpxFields';
 import { createGpxParser } from './gpxParser';
 import { createTrackImporter, type TrackOutcome } from './trackImporter';

@@ -4,6 +4,7 @@ import type { ServiceContext } from '../../serviceContext';
 import type { CompleteStep } from '../operation';
 import type { FileWriter } from '../outputFile';
 import { forEachPointPage } from '../pointPages';
+
 import { ENGINE_FIELDS, WAYMETER_NAMESPACE } from './gpxExtensions';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';

@@ -8,6 +8,7 @@ import { createNewTrip } from '../../trip/newTrip';
 import { createTrackProcessor } from '../../trip/trackProcessor';
 import type { InputFileProblem } from '../inputFileError';
 import { deleteStagedTrip } from '../stagedTrips';
+
 import type { TrackDetails, TrackPoint } from './gpxFields';
 
 export type TrackOutcome =

@@ -1,7 +1,8 @@
-import { startLiveSession, startSession } from './startSession';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { createDriver } from '../../../../test/helpers/driver';
 import { PETROL_CAR_PIDS } from '../../../../test/helpers/scriptedAdapter';
+
+import { startLiveSession, startSession } from './startSession';
 
 /** 5 g/s of air, which is 1.655 L/h of petrol. */
 const MAF_PIDS = { '0C': '1AF8', '10': '01F4' };

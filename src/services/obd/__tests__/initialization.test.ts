@@ -1,5 +1,6 @@
-import { isMultiPidCommand, startLiveSession, startSession } from './startSession';
 import { PETROL_CAR_READINGS } from '../../../../test/helpers/scriptedAdapter';
+
+import { isMultiPidCommand, startLiveSession, startSession } from './startSession';
 
 test('initialization sends the setup commands, then follows the bitmaps', async () => {
   const { adapter, statuses } = await startLiveSession();

@@ -1,10 +1,11 @@
-import { startLiveSession } from './startSession';
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { PAIRED_ADAPTER } from '../../../../dev/standins/fakeBluetoothSource';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { getVehicleAdapter, saveAdapter } from '../../../database/adapterRepository';
 import type { Services } from '../../createServices';
+
+import { startLiveSession } from './startSession';
 
 const CAR_AUDIO = { address: { transport: 'bluetooth', btAddress: '02:00:00:00:00:02' }, label: 'Car audio' } as const;
 

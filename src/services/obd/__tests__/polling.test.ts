@@ -1,4 +1,3 @@
-import { isMultiPidCommand, ONLY_CORRECT_VALUES, startLiveSession, startSession } from './startSession';
 import { PAIRED_ADAPTER } from '../../../../dev/standins/fakeBluetoothSource';
 import { createDriver } from '../../../../test/helpers/driver';
 import {
@@ -8,6 +7,8 @@ import {
   type Script,
 } from '../../../../test/helpers/scriptedAdapter';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
+
+import { isMultiPidCommand, ONLY_CORRECT_VALUES, startLiveSession, startSession } from './startSession';
 
 const INTERLEAVED_FRAMES = '00F\r0:410C1AF80433\r008\r0:410C0FA00410\r1:05500000000000\r1:057B5C882F995E\r2:0096\r\r>';
 

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { ONLY_CORRECT_VALUES, startSession } from './startSession';
 import type { TimedChunk } from '../../../../dev/simulation/vehicle/memoryLink';
 import { PETROL_CAR_READINGS } from '../../../../test/helpers/scriptedAdapter';
+
+import { ONLY_CORRECT_VALUES, startSession } from './startSession';
 
 /** Outlasts a suspended PID's retry interval, and a protocol search that a fault left unfinished. */
 const RECOVERY_DURATION_MS = 50_000;

@@ -1,5 +1,6 @@
-import { isMultiPidCommand, ONLY_CORRECT_VALUES, startLiveSession, startSession } from './startSession';
 import { PETROL_CAR_PIDS, PETROL_CAR_READINGS } from '../../../../test/helpers/scriptedAdapter';
+
+import { isMultiPidCommand, ONLY_CORRECT_VALUES, startLiveSession, startSession } from './startSession';
 
 const LIVE_STATE = { status: 'live', failure: null, readings: PETROL_CAR_READINGS };
 

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import replyCases from './replyCases.json';
 import { createMemoryLink } from '../../../../dev/simulation/vehicle/memoryLink';
 import { createSimulatedTime, flushMicrotasks } from '../../../../dev/standins/simulatedTime';
 import { createClock } from '../../clock/clock';
@@ -9,6 +8,8 @@ import { createCommandChannel } from '../session/commandChannel';
 import { AdapterResetError } from '../session/obdError';
 import { createLineSplitter, MAX_LINE_LENGTH, PROMPT } from '../transport/lineSplitter';
 import { createTransport } from '../transport/obdTransport';
+
+import replyCases from './replyCases.json';
 
 const PROPERTY_OPTIONS = { seed: 327, numRuns: 300 };
 const PAST_REPLY_TIMEOUT_MS = 2500;

@@ -1,12 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import {
-  computeFuelRateLph,
-  FUEL_SOURCE_INPUTS,
-  selectFuelSource,
-  type EngineSettings,
-  type VehicleCapabilities,
-} from './fuelRate';
 import { MIN_CONSUMPTION_SPEED_KMH } from '../../../constants/trips';
 import type { EngineSample } from '../../../database/entities';
 import { DIRECT_READINGS, type FuelSource, type ObdStore, type ReadingName } from '../../../store/obdStore';
@@ -14,6 +7,14 @@ import { createEmitter, type Unsubscribe } from '../../../utils/emitter';
 import type { CancelTimer } from '../../clock/clock';
 import type { ServiceContext } from '../../serviceContext';
 import { PID_NAMES, type PidName, type PidValues } from '../protocol/pids';
+
+import {
+  computeFuelRateLph,
+  FUEL_SOURCE_INPUTS,
+  selectFuelSource,
+  type EngineSettings,
+  type VehicleCapabilities,
+} from './fuelRate';
 
 const READING_LIFETIME_MS = 5000;
 const UNKNOWN_ENGINE: EngineSettings = { fuelType: null, engineDisplacementL: null };

@@ -1,8 +1,9 @@
-import { AdapterResetError, ObdError } from './obdError';
 import type { CancelTimer, Clock } from '../../clock/clock';
 import { isResetLine, normalizeLine, parseReply, RESET_COMMAND, type Reply } from '../protocol/parseReply';
 import { PROGRESS_MARKERS, PROMPT } from '../transport/lineSplitter';
 import type { ObdTransport } from '../transport/obdTransport';
+
+import { AdapterResetError, ObdError } from './obdError';
 
 const REPLY_TIMEOUT_MS = 2000;
 export const PROTOCOL_SEARCH_TIMEOUT_MS = 30_000;

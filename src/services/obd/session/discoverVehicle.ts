@@ -1,9 +1,10 @@
-import { PROTOCOL_SEARCH_TIMEOUT_MS, type CommandChannel, type RequestResult } from './commandChannel';
-import { ObdError } from './obdError';
-import { isRefusal, requestPids, resynchronize } from './pidRequests';
 import { getReportedFuel, type ReportedFuel } from '../engine/fuelRate';
 import { DESCRIBE_PROTOCOL_COMMAND } from '../protocol/parseReply';
 import { BITMAP_PIDS, PIDS } from '../protocol/pids';
+
+import { PROTOCOL_SEARCH_TIMEOUT_MS, type CommandChannel, type RequestResult } from './commandChannel';
+import { ObdError } from './obdError';
+import { isRefusal, requestPids, resynchronize } from './pidRequests';
 
 /** These values are read once per connection, so a transient miss must not decide them. */
 const MAX_ATTEMPT_COUNT = 3;

@@ -1,6 +1,7 @@
+import { RESET_COMMAND } from '../protocol/parseReply';
+
 import type { CommandChannel } from './commandChannel';
 import { ObdError } from './obdError';
-import { RESET_COMMAND } from '../protocol/parseReply';
 
 const RESET_TIMEOUT_MS = 5000;
 const MAX_RESET_ATTEMPT_COUNT = 3;

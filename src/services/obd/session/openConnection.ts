@@ -1,10 +1,11 @@
 import type { AdapterAddress } from '../../../database/adapterRepository';
 import type { ObdFailure } from '../../../store/obdStore';
 import type { BluetoothSource, BluetoothStatus } from '../bluetoothSource';
+import type { ObdTransport } from '../transport/obdTransport';
+
 import { createCommandChannel } from './commandChannel';
 import { ObdError } from './obdError';
 import { runSession, type SessionOptions } from './runSession';
-import type { ObdTransport } from '../transport/obdTransport';
 
 /** Android takes about 12 s to give up on an absent Bluetooth Classic device. */
 const OPEN_TIMEOUT_MS = 15_000;

@@ -1,6 +1,7 @@
+import { BITMAP_PIDS, createPidCommand } from '../protocol/pids';
+
 import type { CommandChannel, RequestResult } from './commandChannel';
 import { ObdError } from './obdError';
-import { BITMAP_PIDS, createPidCommand } from '../protocol/pids';
 
 /** About two seconds of requests, which outlasts the ECU's silence while the engine cranks. */
 const MAX_RESYNCHRONIZATION_ATTEMPT_COUNT = 8;

@@ -1,6 +1,7 @@
+import type { PidName } from '../protocol/pids';
+
 import type { RequestResult } from './commandChannel';
 import { isRefusal } from './pidRequests';
-import type { PidName } from '../protocol/pids';
 
 const MAX_PIDS_PER_REQUEST = 6;
 const PID_RETRY_INTERVAL_MS = 30_000;

@@ -1,3 +1,7 @@
+import type { Clock } from '../../clock/clock';
+import type { VehicleCapabilities } from '../engine/fuelRate';
+import { createPidCommand, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
+
 import type { CommandChannel, RequestResult } from './commandChannel';
 import { discoverVehicle, type VehicleDescription } from './discoverVehicle';
 import { initializeAdapter } from './initializeAdapter';
@@ -5,9 +9,6 @@ import { AdapterResetError, ObdError } from './obdError';
 import { requestPids, resynchronize } from './pidRequests';
 import { createPollSchedule } from './pollSchedule';
 import { createRequestPacer } from './requestPacer';
-import type { Clock } from '../../clock/clock';
-import type { VehicleCapabilities } from '../engine/fuelRate';
-import { createPidCommand, PID_NAMES, PIDS, type PidName, type PidValues } from '../protocol/pids';
 
 const MAX_CONSECUTIVE_RESET_COUNT = 3;
 

@@ -1,5 +1,6 @@
-import { createLineSplitter } from './lineSplitter';
 import { createEmitter, type Unsubscribe } from '../../../utils/emitter';
+
+import { createLineSplitter } from './lineSplitter';
 
 /** One connection to an adapter. It is opened at most once; a reconnection uses a new transport. */
 export interface ObdTransport {

@@ -16,7 +16,7 @@ async function scrollToText(page: Page, text: string): Promise<void> {
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-export const PLATFORM_SCENES: Scene[] = [
+export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'limiter',
     async run({ drive, page, press, skipOnboarding }, capture) {
