@@ -13,6 +13,9 @@ const MIN_STEP_MS = 900;
 const MIN_DISPLACEMENT_PER_ACCURACY = 1.5;
 const MIN_STRAIGHTNESS = 0.6;
 
+/** A step of this length is a jump, rather than an advance, when the other steps lead nowhere. */
+const MIN_JUMP_M = 30;
+
 /** How far the speed may exceed the slower of the last two steps. One displaced position lengthens only one. */
 const MAX_STEP_SPEED_RATIO = 1.15;
 
@@ -32,16 +35,24 @@ export function appendToHistory(history: TimedPosition[], position: TimedPositio
 
 function isClearlyAdvancing(history: TimedPosition[], newest: TimedPosition): boolean {
   let pathM = 0;
+  let longestStepM = 0;
   let worstAccuracyM = getAccuracyM(newest);
   let later = newest;
   for (const position of history.slice(0, -1).reverse()) {
-    pathM += computeDistanceM(position, later);
+    const stepM = computeDistanceM(position, later);
+    pathM += stepM;
+    longestStepM = Math.max(longestStepM, stepM);
     worstAccuracyM = Math.max(worstAccuracyM, getAccuracyM(position));
     later = position;
     const displacementM = computeDistanceM(position, newest);
     if (displacementM < MIN_STRAIGHTNESS * pathM) return false;
+    const minDisplacementM = MIN_DISPLACEMENT_PER_ACCURACY * worstAccuracyM;
     const spansTwoSteps = position !== history.at(-2) || history.length < MIN_HISTORY_LENGTH;
-    if (spansTwoSteps && displacementM >= MIN_DISPLACEMENT_PER_ACCURACY * worstAccuracyM) return true;
+    const isLoneJump =
+      history.length >= MIN_HISTORY_LENGTH &&
+      longestStepM >= MIN_JUMP_M &&
+      displacementM - longestStepM < minDisplacementM / 2;
+    if (spansTwoSteps && !isLoneJump && displacementM >= minDisplacementM) return true;
   }
   return false;
 }

@@ -22,8 +22,11 @@ const MIN_UNEXPLAINED_DISPLACEMENT_M = 50;
 const MIN_UNEXPLAINED_PER_ACCURACY = 4;
 const MIN_UNEXPLAINED_DURATION_MS = MS_PER_MINUTE;
 
-/** Well beyond the jumps of a parked receiver, so it counts at once. */
+/** Well beyond the drift of a parked receiver, so it counts at once. */
 const CERTAIN_DISPLACEMENT_M = 150;
+
+/** The position filter drops the first seconds of a jump, so the step can be longer than a signal gap's minimum. */
+const MAX_JUMP_INTERVAL_MS = 7000;
 
 /** A receiver can repeat an old position for this long, and then catch up in one jump. */
 const MAX_POSITION_LAG_MS = MS_PER_MINUTE;
@@ -39,6 +42,8 @@ export interface DistanceMeter {
   speedTravelM: number;
   /** Since when every fix has shown an unexplained displacement. */
   displacedSinceMs: number | null;
+  /** True while the position stays away after jumping at a standstill. */
+  hasJumped: boolean;
 }
 
 /** What lies between two consecutive fixes. */
@@ -60,6 +65,7 @@ function createDistanceMeter(fix: AcceptedFix): DistanceMeter {
     isMoving: false,
     speedTravelM: 0,
     displacedSinceMs: null,
+    hasJumped: false,
   };
 }
 
@@ -84,6 +90,16 @@ function isDisplaced(referenceFix: AcceptedFix, fix: AcceptedFix, chordM: number
   return chordM >= Math.max(MIN_UNEXPLAINED_DISPLACEMENT_M, noiseM);
 }
 
+/** A receiver that switches to Wi-Fi positioning does this, and can stay at the wrong position for minutes. */
+function isStandstillJump(from: AcceptedFix, to: AcceptedFix): boolean {
+  const isStanding = from.speedKmh === 0 && to.speedKmh === 0;
+  return (
+    isStanding &&
+    to.timeMs - from.timeMs <= MAX_JUMP_INTERVAL_MS &&
+    computeDistanceM(from, to) >= MIN_UNEXPLAINED_DISPLACEMENT_M
+  );
+}
+
 /** Measures the step from `meter.lastFix` to `fix`, which must be later. A null `meter` starts a segment. */
 export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step {
   const emptyStep = { meter: createDistanceMeter(fix), intervalMs: 0, distanceM: 0, movingTimeMs: 0 };
@@ -103,14 +119,17 @@ export function measureStep(meter: DistanceMeter | null, fix: AcceptedFix): Step
   const isFullChord = chordM >= Math.max(MIN_CHORD_M, MIN_CHORD_PER_ACCURACY * getAccuracyM(fix));
   const isDeparture = isFullChord && speedTravelM >= MIN_EXPLAINED_FRACTION * chordM;
   const isMoving = isDeparture || continuesMoving(meter, fix);
-  const hasRelocated = chordM >= CERTAIN_DISPLACEMENT_M || displacedDurationMs >= MIN_UNEXPLAINED_DURATION_MS;
+  const hasJumped =
+    displacedSinceMs !== null && fix.speedKmh === 0 && (meter.hasJumped || isStandstillJump(lastFix, fix));
+  const hasRelocated =
+    !hasJumped && (chordM >= CERTAIN_DISPLACEMENT_M || displacedDurationMs >= MIN_UNEXPLAINED_DURATION_MS);
 
   const reportedChordM = isMoving || hasRelocated ? Math.max(meter.reportedChordM, chordM) : meter.reportedChordM;
   const isChordComplete = hasRelocated || (isMoving && isFullChord);
   return {
     meter: isChordComplete
       ? { ...createDistanceMeter(fix), isMoving }
-      : { lastFix: fix, referenceFix, reportedChordM, isMoving, speedTravelM, displacedSinceMs },
+      : { lastFix: fix, referenceFix, reportedChordM, isMoving, speedTravelM, displacedSinceMs, hasJumped },
     startsSegment: false,
     intervalMs,
     distanceM: reportedChordM - meter.reportedChordM,

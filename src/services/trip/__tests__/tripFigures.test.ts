@@ -114,6 +114,22 @@ describe('a parked phone', () => {
     expect(app.getTrip().distanceM).toBe(0);
   });
 
+  test.each([70, 220])('gains no distance from a %d m jump that returns only after minutes', async (jumpM) => {
+    const app = await startTrip();
+    await app.park(3 * MINUTE_S, { overrides: offsetCoordinate(app.createFix(0), jumpM, 0) });
+    await app.park(3 * MINUTE_S);
+    expect(app.getTrip().distanceM).toBe(0);
+  });
+
+  test('shows no speed when a jump follows a step of noise', async () => {
+    const app = await startTrip();
+    const position = app.createFix(0);
+    await app.park(10);
+    await app.park(1, { overrides: offsetCoordinate(position, 1.5, 0) });
+    await app.park(20, { overrides: offsetCoordinate(position, 70, 0) });
+    expect(app.getTrip().movingTimeS).toBe(0);
+  });
+
   test('differs from a boat that drifts under 2 km/h, which gains distance', async () => {
     const app = await startTrip();
     await app.drive(1.8, 20 * MINUTE_S, { batchSize: 10 });
