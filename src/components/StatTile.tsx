@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
@@ -10,6 +10,7 @@ import { AppText, getNumberStyle, NUMBER_SIZES } from './AppText';
 
 /** Figures are already large; a higher system font scale would push them out of their columns. */
 const MAX_FIGURE_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 // Advance widths in the bundled fonts: of a digit and of a separator per point of size, and of a unit's character.
 const DIGIT_WIDTH_RATIO = 0.55;
@@ -40,17 +41,17 @@ export function QuantityText({
   maxWidth = Infinity,
 }: QuantityTextProps & { maxWidth?: number }): ReactElement {
   const theme = useAppTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FIGURE_FONT_SCALE);
   const { value, unit } = typeof quantity === 'string' ? { value: quantity, unit: null } : quantity;
   const { fontSize } = getNumberStyle(
     theme,
-    Math.min(NUMBER_SIZES[variant], computeFittingSize(value, unit, maxWidth)),
+    Math.min(NUMBER_SIZES[variant], computeFittingSize(value, unit, maxWidth / fontScale)),
   );
   return (
     <AppText
       variant={variant}
       color={color}
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
       style={{ fontSize }}
     >
@@ -86,7 +87,7 @@ export function StatTile({ label, style, ...textProps }: StatTileProps): ReactEl
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.tile, style]}
     >
-      <AppText variant="label" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="label" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
       <QuantityText {...textProps} maxWidth={width} />

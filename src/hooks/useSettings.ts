@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { Settings } from '../store/settingsStore';
 
+import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
 
 export function useSettings<Slice>(selector: (settings: Settings) => Slice): Slice {
@@ -9,5 +10,12 @@ export function useSettings<Slice>(selector: (settings: Settings) => Slice): Sli
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
-  return useServices().settingsStore.setState;
+  const { reportError, settingsStore, translate } = useServices();
+  const { showMessage } = useFeedback();
+  return (changes) => {
+    settingsStore.saveSettings(changes).catch((error: unknown) => {
+      reportError(error);
+      showMessage(translate('common.settingNotSaved'));
+    });
+  };
 }

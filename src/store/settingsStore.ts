@@ -22,12 +22,13 @@ export type SettingsStorage = StateStorage;
 export type SettingsStore = Store<Settings> & {
   /** Rejects when the storage cannot be read: saving the defaults would then overwrite the user's settings. */
   loadSettings: () => Promise<void>;
+  /** Applies `changes` at once. Rejects when they could not be saved. */
+  saveSettings: (changes: Partial<Settings>) => Promise<void>;
 };
 
 const STORAGE_KEY = 'waymeter.settings';
 const STORAGE_VERSION = 1;
 
-/** Every `setState` is saved. */
 export function createSettingsStore(storage: SettingsStorage, locale: Locale): SettingsStore {
   const defaultSettings: Settings = {
     ...getDefaultUnits(locale),
@@ -59,5 +60,5 @@ export function createSettingsStore(storage: SettingsStorage, locale: Locale): S
     if (loadError && !(loadError instanceof SyntaxError)) throw loadError;
   }
 
-  return { ...store, loadSettings };
+  return { ...store, loadSettings, saveSettings: async (changes) => void (await store.setState(changes)) };
 }

@@ -25,6 +25,7 @@ export const common = {
   figures: { distance: 'Distance', duration: 'Duration', average: 'Average', max: 'Max' },
   tabs: { Dashboard: 'Dashboard', Trips: 'Trips', Odometer: 'Odometer', Settings: 'Settings' },
   actionFailed: 'That didn’t work, and nothing was changed. Please try again.',
+  settingNotSaved: 'This setting couldn’t be saved, so it lasts only until Waymeter is closed.',
   loadFailed: { title: 'Couldn’t load this', message: 'Your data is safe. Try again in a moment.' },
   unsavedChanges: { title: 'Discard your changes?', message: 'They have not been saved.', keep: 'Keep editing' },
   startupFailed: {

@@ -48,7 +48,7 @@ export function ThemeSection(): ReactElement {
               <AppThemeContext value={THEMES[theme]}>
                 <LinearGradient colors={THEMES[theme].backgroundGradient} style={styles.preview}>
                   {theme === 'classic' ? <ClassicDialPreview /> : <ArcDialPreview />}
-                  <AppText variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
+                  <AppText variant="labelStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                     {label}
                   </AppText>
                 </LinearGradient>

@@ -57,7 +57,7 @@ export function VehicleIdentityFields({ onTypeChange }: VehicleIdentityFieldsPro
                 style={[styles.tile, isSelected && styles.selectedTile]}
               >
                 <Icon name={VEHICLE_ICONS[type]} color={isSelected ? 'primary' : 'secondaryText'} size={26} />
-                <AppText variant="control" numberOfLines={1} adjustsFontSizeToFit>
+                <AppText variant="control" numberOfLines={1} maxFontSizeMultiplier={1.2}>
                   {label}
                 </AppText>
               </Touchable>

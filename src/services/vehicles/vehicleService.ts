@@ -32,7 +32,7 @@ export function createVehicleService(context: ServiceContext): VehicleService {
     const { activeVehicleId } = settingsStore.getState();
     const activeVehicle = vehicles.find((vehicle) => vehicle.id === activeVehicleId) ?? vehicles[0] ?? null;
     if (activeVehicle && activeVehicle.id !== activeVehicleId) {
-      settingsStore.setState({ activeVehicleId: activeVehicle.id });
+      settingsStore.saveSettings({ activeVehicleId: activeVehicle.id }).catch(reportError);
     }
     liveStore.setState({ vehicles, activeVehicle });
   }
@@ -87,7 +87,7 @@ export function createVehicleService(context: ServiceContext): VehicleService {
     activateVehicle(vehicleId) {
       const { trip, vehicles } = liveStore.getState();
       if (trip) throw new Error(`Cannot activate vehicleId=${vehicleId}: tripId=${trip.id} is open.`);
-      settingsStore.setState({ activeVehicleId: vehicleId });
+      settingsStore.saveSettings({ activeVehicleId: vehicleId }).catch(reportError);
       publishVehicles(vehicles);
     },
   };

@@ -92,3 +92,14 @@ describe('permissions', () => {
     expect(permissionSource.store.getState().backgroundLocation).toBe('granted');
   });
 });
+
+it('says so when a setting cannot be saved', async () => {
+  const dependencies = createNodeDependencies();
+  dependencies.reportError = jest.fn();
+  await renderApp({ dependencies });
+  await press('Settings', 'tab');
+  dependencies.settingsStorage.setItem = () => Promise.reject(new Error('The disk is full.'));
+  await press('knots', 'radio');
+
+  expect(screen.getByText(/This setting couldn’t be saved/)).toBeOnTheScreen();
+});

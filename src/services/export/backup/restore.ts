@@ -82,7 +82,8 @@ export function restoreBackup(
     // A trip can start by itself during the restore, and its vehicle must then stay the active one.
     const hasRestoredSettings = wasLogEmpty && !liveStore.getState().trip;
     if (hasRestoredSettings) {
-      settingsStore.setState({ ...settings, activeVehicleId: localIds.get(settings.activeVehicleId ?? '') ?? null });
+      const activeVehicleId = localIds.get(settings.activeVehicleId ?? '') ?? null;
+      await settingsStore.saveSettings({ ...settings, activeVehicleId }).catch(context.reportError);
     }
     dataChanges.emit('vehicles');
     dataChanges.emit('trips');
