@@ -22,7 +22,7 @@ const LAYOUT_DELAY_MS = 200;
 const SCENE_START_TIME_MS = Date.UTC(2027, 0, 10, 8, 12);
 
 /** The errors that scenes cause on purpose, to show a failure state. */
-const SIMULATED_ERROR = /\(simulated\)|no such table/;
+const SIMULATED_ERROR = /\(simulated\)|no such table|Invalid time value/;
 
 const SIZE_NAMES = ['390x844', '360x640', '844x390', '820x1180'] as const;
 const SIZES = {

@@ -71,7 +71,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   wideDialog: { maxWidth: MAX_CONTENT_WIDTH },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: 0 },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl - spacing.xs,
+  },
   actionRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   message: { marginBottom: spacing.xs },
 }));

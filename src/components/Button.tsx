@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    minWidth: 2 * MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
 import type { ColorName } from '../theme/themes';
 import { spacing } from '../theme/tokens';
 
@@ -21,9 +22,10 @@ interface MessageStateProps {
 
 /** An empty, blocked or failed state, centered in the available space. */
 export function MessageState({ icon, iconColor, title, message, children }: MessageStateProps): ReactElement {
+  const isCompact = useIsCompactLandscape();
   return (
-    <View style={styles.container}>
-      <IconDisc name={icon} color={iconColor} size={88} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconDisc name={icon} color={iconColor} size={isCompact ? 56 : 88} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" style={styles.centered}>
           {title}
@@ -64,6 +66,7 @@ export function LoadingState(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  compactContainer: { gap: spacing.md, paddingVertical: spacing.md },
   text: { gap: spacing.sm, maxWidth: 360 },
   centered: { textAlign: 'center' },
   actions: { gap: spacing.xs, minWidth: 176 },

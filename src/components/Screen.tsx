@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { MAX_CONTENT_WIDTH, spacing, TAB_BUTTON_OVERHANG } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 
@@ -43,8 +45,12 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollProps }: Scro
 }
 
 /** Actions that stay at the bottom of a screen, below its ScreenScrollView. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement | null {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const isCompactLandscape = useIsCompactLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Sideways, the footer and the keyboard together would cover the field being edited.
+  if (isCompactLandscape && isKeyboardVisible) return null;
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsCompactLandscape } from '../hooks/useIsCompactLandscape';
 import { AdapterScreen } from '../screens/adapter/AdapterScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { HudScreen } from '../screens/hud/HudScreen';
@@ -47,8 +48,9 @@ export function RootNavigator(): ReactElement {
 }
 
 function TabNavigator(): ReactElement {
+  const tabBarPosition = useIsCompactLandscape() ? 'left' : 'bottom';
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator screenOptions={{ headerShown: false, tabBarPosition }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />
       <Tabs.Screen name="Trips" component={TripLogScreen} />
       <Tabs.Screen name="Odometer" component={OdometerScreen} />

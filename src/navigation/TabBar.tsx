@@ -22,16 +22,17 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 const BAR_HEIGHT = 60;
+const RAIL_WIDTH = 80;
 const TRIP_BUTTON_SIZE = 56;
 
-/** Four tabs around the raised Start/Stop button. */
+/** Four tabs around the Start/Stop button: along the bottom, or as a rail on a phone held sideways. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompactLandscape = useIsCompactLandscape();
   const focusedName = state.routeNames[state.index];
 
-  // Sideways, the Dashboard needs the full height and has these controls itself.
+  // Sideways, the Dashboard needs the full width and has these controls itself.
   if (isCompactLandscape && focusedName === 'Dashboard') return null;
 
   function renderTab(name: keyof TabRoutes): ReactElement {
@@ -54,12 +55,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
 
+  const insetPadding = { paddingBottom: insets.bottom, paddingLeft: insets.left };
+  const barStyle = isCompactLandscape
+    ? [styles.rail, { paddingTop: insets.top }]
+    : [styles.bar, { paddingRight: insets.right }];
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View role="tablist" style={styles.row}>
+    <View style={[barStyle, insetPadding]}>
+      <View role="tablist" style={isCompactLandscape ? styles.column : styles.row}>
         {renderTab('Dashboard')}
         {renderTab('Trips')}
-        <TripButton />
+        <TripButton isRaised={!isCompactLandscape} />
         {renderTab('Odometer')}
         {renderTab('Settings')}
       </View>
@@ -67,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-function TripButton(): ReactElement {
+function TripButton({ isRaised }: { isRaised: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTripOpen, onPress } = useTripButton();
@@ -75,7 +80,7 @@ function TripButton(): ReactElement {
     <Touchable
       label={t(isTripOpen ? 'dashboard.stopTrip' : 'dashboard.startTrip')}
       onPress={onPress}
-      style={[styles.item, styles.tripButton]}
+      style={[styles.item, isRaised ? styles.raisedTripButton : styles.railTripButton]}
     >
       <View style={styles.tripButtonRing}>
         <TripButtonFace isTripOpen={isTripOpen} size={TRIP_BUTTON_SIZE} />
@@ -89,9 +94,12 @@ function TripButton(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  rail: { borderRightWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  column: { flex: 1, width: RAIL_WIDTH },
   row: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, height: BAR_HEIGHT },
   item: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: spacing.sm },
   label: { fontSize: 11 },
-  tripButton: { gap: 0, marginTop: -TAB_BUTTON_OVERHANG - spacing.xs },
+  railTripButton: { flex: 1.4, gap: 0 },
+  raisedTripButton: { gap: 0, marginTop: -TAB_BUTTON_OVERHANG - spacing.xs },
   tripButtonRing: { padding: spacing.xs, borderRadius: radius.round, backgroundColor: colors.surface },
 }));

@@ -144,6 +144,12 @@ export const DASHBOARD_SCENES: Scene[] = [
       await page.getByText('Your trip continues').waitFor();
       await drive(5);
       await capture('recovered');
+      await page.evaluate(() => {
+        const { liveStore } = preview.services;
+        // A start time that is not a number makes the trip card throw while it renders.
+        liveStore.setState(({ trip }) => ({ trip: trip && { ...trip, startedAtMs: NaN } }));
+      });
+      await capture('render-failure');
     },
   },
 ];

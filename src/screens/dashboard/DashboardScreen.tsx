@@ -14,7 +14,7 @@ import { getLocationProblem } from '../../services/permissions/locationProblem';
 import { spacing, TAB_BUTTON_OVERHANG } from '../../theme/tokens';
 
 import { AccuracyBadge } from './AccuracyBadge';
-import { CompactDriveButtons, DriveButtons } from './DriveButtons';
+import { CompactDriveButtons, CornerDriveButtons, DriveButtons } from './DriveButtons';
 import { LiveGauge } from './LiveGauge';
 import { LocationProblemCard } from './LocationProblemCard';
 import { TripBanners } from './TripBanners';
@@ -23,21 +23,29 @@ import { VehicleSwitcher } from './VehicleSwitcher';
 
 const SIDE_COLUMN_WIDTH = 368;
 
+/** A shorter screen has no room for both the engine panel and the row of labelled buttons. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
 export function DashboardScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
   return <Screen>{width > height ? <LandscapeLayout /> : <PortraitLayout />}</Screen>;
 }
 
 function PortraitLayout(): ReactElement {
+  const { hasAdapter, showsEnginePanel } = useActiveVehicle();
+  const isCrowded = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT && hasAdapter && showsEnginePanel;
   return (
     <ScrollView contentContainerStyle={styles.portrait}>
       <View style={styles.header}>
         <VehicleSwitcher />
         <AccuracyBadge />
       </View>
-      <SpeedArea />
+      <View style={styles.speedArea}>
+        <SpeedArea />
+        {isCrowded && <CornerDriveButtons />}
+      </View>
       <TripBanners />
-      <DriveButtons />
+      {!isCrowded && <DriveButtons />}
       <Panels />
     </ScrollView>
   );
@@ -107,6 +115,7 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   vehicleRow: { flexDirection: 'row' },
+  speedArea: { flexGrow: 1 },
   landscape: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.sm },
   column: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md },
   speedColumn: { flex: 1 },

@@ -71,33 +71,11 @@ export function DriveButtons(): ReactElement {
 /** For a phone held sideways: icons only, with Start/Stop because the tab bar is hidden. */
 export function CompactDriveButtons(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const styles = useStyles();
-  const { label, limitText } = useLimiterStatus();
   const { isTripOpen, onPress } = useTripButton();
-  const openLimiter = (): void => navigation.navigate('Limiter');
   return (
-    <View style={styles.row}>
-      {limitText === null ? (
-        <IconButton
-          icon="car-cruise-control"
-          color="secondaryText"
-          label={label}
-          onPress={openLimiter}
-          style={styles.neutralDisc}
-        />
-      ) : (
-        <Touchable label={label} onPress={openLimiter}>
-          <SpeedLimitSign size={MIN_TOUCH_SIZE}>{limitText}</SpeedLimitSign>
-        </Touchable>
-      )}
-      <IconButton
-        icon="flip-horizontal"
-        color="primary"
-        label={t('dashboard.hud')}
-        onPress={() => navigation.navigate('Hud')}
-        style={styles.tintedDisc}
-      />
+    <View style={useStyles().row}>
+      <LimiterIconButton />
+      <HudIconButton />
       <Touchable label={t(isTripOpen ? 'dashboard.stopTrip' : 'dashboard.startTrip')} onPress={onPress}>
         <TripButtonFace isTripOpen={isTripOpen} size={MIN_TOUCH_SIZE} />
       </Touchable>
@@ -105,8 +83,56 @@ export function CompactDriveButtons(): ReactElement {
   );
 }
 
+/** For a short screen: icons in the empty upper corners of the gauge. */
+export function CornerDriveButtons(): ReactElement {
+  return (
+    <View style={useStyles().corners}>
+      <LimiterIconButton />
+      <HudIconButton />
+    </View>
+  );
+}
+
+function LimiterIconButton(): ReactElement {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { label, limitText } = useLimiterStatus();
+  const openLimiter = (): void => navigation.navigate('Limiter');
+  if (limitText === null) {
+    return (
+      <IconButton
+        icon="car-cruise-control"
+        color="secondaryText"
+        label={label}
+        onPress={openLimiter}
+        style={styles.neutralDisc}
+      />
+    );
+  }
+  return (
+    <Touchable label={label} onPress={openLimiter}>
+      <SpeedLimitSign size={MIN_TOUCH_SIZE}>{limitText}</SpeedLimitSign>
+    </Touchable>
+  );
+}
+
+function HudIconButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="flip-horizontal"
+      color="primary"
+      label={t('dashboard.hud')}
+      onPress={() => navigation.navigate('Hud')}
+      style={useStyles().tintedDisc}
+    />
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
+  corners: { position: 'absolute', top: 0, left: 0, right: 0, flexDirection: 'row', justifyContent: 'space-between' },
   button: {
     flex: 1,
     flexDirection: 'row',

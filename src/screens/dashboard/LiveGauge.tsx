@@ -11,7 +11,7 @@ import { useAppTheme } from '../../theme/useAppTheme';
 
 import { selectLimitKmh } from './selectLimitKmh';
 
-const MIN_HEIGHT = 224;
+const MIN_HEIGHT = 196;
 
 /** The gauge on the live speed, as large as the free space allows. Key it by vehicle: it remembers the highest speed. */
 export function LiveGauge({ vehicle }: { vehicle: Vehicle }): ReactElement {
