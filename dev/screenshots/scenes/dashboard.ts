@@ -149,6 +149,8 @@ export const DASHBOARD_SCENES: Scene[] = [
         // A start time that is not a number makes the trip card throw while it renders.
         liveStore.setState(({ trip }) => ({ trip: trip && { ...trip, startedAtMs: NaN } }));
       });
+      // In a browser, the unmounted stack navigator leaves the page at a fixed height.
+      await page.addStyleTag({ content: 'body { height: 100% !important }' });
       await capture('render-failure');
     },
   },
