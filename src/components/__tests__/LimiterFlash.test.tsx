@@ -1,6 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { renderApp } from '../../../test/helpers/renderApp';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 const SAMPLE_INTERVAL_MS = 50;
 const SAMPLE_DURATION_MS = 3000;
@@ -35,4 +44,11 @@ it('stays under three flashes per second however often it is requested', async (
   const limiter = await renderFlashLimiter();
 
   expect(await recordFlashTimes(limiter.testAlert)).toEqual([0, 600, 1200, 1800, 2400]);
+});
+
+it('lights up only once with reduced motion', async () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  const limiter = await renderFlashLimiter();
+
+  expect(await recordFlashTimes((timeMs) => timeMs === 0 && limiter.testAlert())).toEqual([0]);
 });

@@ -101,21 +101,37 @@ it('keeps the screen awake only once a trip records', async () => {
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
-it('shows a banner for as long as writes fail', async () => {
-  const dependencies = createNodeDependencies();
-  const { openConnection } = dependencies;
-  let isDiskFull = false;
-  dependencies.openConnection = async () => createFaultyConnection(await openConnection(), () => isDiskFull);
-  dependencies.reportError = jest.fn();
-  const { drive } = await renderRecordingTrip(dependencies);
+describe('while writes fail', () => {
+  const BANNER_TITLE = 'Can’t save your trip right now';
 
-  isDiskFull = true;
-  await drive(60, 10);
-  expect(screen.getByText('Can’t save your trip right now')).toBeOnTheScreen();
+  async function renderTripOnFullDisk() {
+    const dependencies = createNodeDependencies();
+    const { openConnection } = dependencies;
+    const disk = { isFull: false };
+    dependencies.openConnection = async () => createFaultyConnection(await openConnection(), () => disk.isFull);
+    dependencies.reportError = jest.fn();
+    const app = await renderRecordingTrip(dependencies);
+    disk.isFull = true;
+    await app.drive(60, 10);
+    return { ...app, disk };
+  }
 
-  isDiskFull = false;
-  await drive(60, 10);
-  expect(screen.queryByText('Can’t save your trip right now')).not.toBeOnTheScreen();
+  it('shows a banner until writing works again', async () => {
+    const { disk, drive } = await renderTripOnFullDisk();
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+
+    disk.isFull = false;
+    await drive(60, 10);
+    expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('returns to the banner after Stop on another tab', async () => {
+    await renderTripOnFullDisk();
+    await press('Trips', 'tab');
+    await press('Stop trip');
+
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  });
 });
 
 describe('without background permission', () => {
