@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { SqlConnection } from '../src/database/sqlConnection';
+import { createDeviceAlertPlayer } from '../src/device/alertPlayer';
 import { getDeviceLocale } from '../src/device/locale';
 import { openSqliteConnection } from '../src/device/sqliteConnection';
 import { createServices, type Dependencies, type Services } from '../src/services/createServices';
@@ -11,7 +12,6 @@ import { addSampleTrips } from './simulation/sampleTrips';
 import { createSimulation, type Simulation } from './simulation/simulation';
 import { createSimulatedAdapter } from './simulation/vehicle/simulatedAdapter';
 import { createBrowserExportDependencies } from './standins/browserExportDependencies';
-import { createFakeAlertDependencies } from './standins/fakeAlertPlayer';
 import { createFakeAppVisibility } from './standins/fakeAppVisibility';
 import { createFakeLocationDependencies } from './standins/fakeLocationSource';
 import { createFakeNotifier } from './standins/fakeNotifier';
@@ -60,7 +60,7 @@ export function createPreview(): Preview {
     createId: randomUUID,
     reportError: console.error,
     recording,
-    limiter: createFakeAlertDependencies(),
+    limiter: { alertPlayer: createDeviceAlertPlayer() },
     obd: adapter.dependencies,
     export: createBrowserExportDependencies(),
   };

@@ -11,6 +11,7 @@ export async function runExpo(projectDirectory: string, expoArguments: string[])
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_WEB_SETUP: '0',
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
