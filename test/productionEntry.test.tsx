@@ -44,7 +44,7 @@ async function recordUntilKilled(databasePath: string) {
   const driver = createDriver(dependencies);
   await services.limiter.updateConfig({ enabled: true, thresholdKmh: 50, alertType: 'vibration' });
   await services.recording.startTrip();
-  await driver.drive(60, 30);
+  await driver.driveAtSpeed(60, 30);
   await services.dispose();
 
   const locations = [];

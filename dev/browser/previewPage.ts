@@ -16,10 +16,10 @@ export interface PreviewPage {
   /** Grants every permission and adds a vehicle, which opens the Dashboard. */
   skipOnboarding: (vehicle?: Partial<VehicleInput>) => Promise<void>;
   /** Clicks the visible control that has this role and exactly this label, or a label that matches the pattern. */
-  press: (label: string | RegExp, role?: 'button' | 'tab' | 'radio' | 'switch' | 'menuitem') => Promise<void>;
+  pressControl: (label: string | RegExp, role?: 'button' | 'tab' | 'radio' | 'switch' | 'menuitem') => Promise<void>;
   /** Runs the simulation for `durationS`, after applying `changes` such as `{ fixedSpeedKmh: 60 }`. */
-  drive: (durationS: number, changes?: Partial<SimulationState>) => Promise<void>;
-  reload: () => Promise<void>;
+  runSimulation: (durationS: number, changes?: Partial<SimulationState>) => Promise<void>;
+  reloadPage: () => Promise<void>;
 }
 
 async function waitForStartup(page: Page): Promise<void> {
@@ -65,12 +65,12 @@ export async function openPreviewPage(
         { input: { ...DEFAULT_VEHICLE, ...vehicle }, permissions: GRANTED_PERMISSIONS },
       );
     },
-    press: (label, role = 'button') => page.getByRole(role, { name: label, exact: true }).last().click(),
-    async drive(durationS, changes = {}) {
+    pressControl: (label, role = 'button') => page.getByRole(role, { name: label, exact: true }).last().click(),
+    async runSimulation(durationS, changes = {}) {
       await page.evaluate((state) => preview.simulation.store.setState(state), changes);
-      await page.evaluate((durationMs) => preview.simulation.runFor(durationMs), durationS * 1000);
+      await page.evaluate((durationMs) => preview.simulation.advanceSimulation(durationMs), durationS * 1000);
     },
-    async reload() {
+    async reloadPage() {
       await page.reload();
       await waitForStartup(page);
     },

@@ -6,5 +6,5 @@ export type Capture = (stateName: string) => Promise<void>;
 /** A walk through the app from a fresh installation. Its files are named "<name>-<stateName>-<theme>-<size>.png". */
 export interface Scene {
   name: string;
-  run: (previewPage: PreviewPage, capture: Capture) => Promise<void>;
+  run: (previewPage: PreviewPage, captureState: Capture) => Promise<void>;
 }

@@ -43,7 +43,7 @@ export function createDriveState(route: Route): DriveState {
   };
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -68,11 +68,11 @@ function getRouteSpeedMps(leg: RouteLeg, state: DriveState): number {
 export function advanceDrive(route: Route, state: DriveState, fixedSpeedKmh: number | null): DriveState {
   const leg = getLeg(route, state.legIndex);
   const targetSpeedMps = fixedSpeedKmh === null ? getRouteSpeedMps(leg, state) : fixedSpeedKmh / KMH_PER_MPS;
-  const speedMps = clamp(targetSpeedMps, state.speedMps - MAX_BRAKING_MPS2, state.speedMps + ACCELERATION_MPS2);
+  const speedMps = clampValue(targetSpeedMps, state.speedMps - MAX_BRAKING_MPS2, state.speedMps + ACCELERATION_MPS2);
   const stepM = (state.speedMps + speedMps) / 2;
   const distanceM = state.distanceM + stepM;
 
-  const turnDegrees = clamp(
+  const turnDegrees = clampValue(
     state.remainingTurnDegrees,
     -stepM * TURN_DEGREES_PER_METER,
     stepM * TURN_DEGREES_PER_METER,

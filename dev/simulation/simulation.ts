@@ -36,7 +36,7 @@ export interface Simulation {
   getSpeedKmh: () => number;
   selectRoute: (routeName: RouteName) => void;
   /** Runs `durationMs` of simulated time as fast as the app can process it. */
-  runFor: (durationMs: number) => Promise<void>;
+  advanceSimulation: (durationMs: number) => Promise<void>;
   /** Restores the state from before the reload, then follows real time at `timeScale`. */
   start: () => Promise<void>;
 }
@@ -80,7 +80,7 @@ export function createSimulation(locationSource: FakeLocationSource): Simulation
     await locationSource.emitFixes([signal === 'weak' ? { ...fix, accuracyM: WEAK_SIGNAL_ACCURACY_M } : fix]);
   }
 
-  async function advance(durationMs: number): Promise<void> {
+  async function advanceInSteps(durationMs: number): Promise<void> {
     let remainingMs = durationMs;
     while (remainingMs > 0) {
       const untilNextFixMs = MS_PER_SECOND - (time.getMonotonicTimeMs() % MS_PER_SECOND);
@@ -91,7 +91,7 @@ export function createSimulation(locationSource: FakeLocationSource): Simulation
     }
   }
 
-  const runFor = (durationMs: number): Promise<void> => mutex.runExclusive(() => advance(durationMs));
+  const advanceSimulation = (durationMs: number): Promise<void> => mutex.runExclusive(() => advanceInSteps(durationMs));
 
   function followRealTime(): void {
     let previousTickMs = Date.now();
@@ -100,7 +100,7 @@ export function createSimulation(locationSource: FakeLocationSource): Simulation
       // A throttled browser tab does not catch up: the simulation waits for it.
       const elapsedMs = Math.min(Date.now() - previousTickMs, MS_PER_SECOND);
       previousTickMs = Date.now();
-      runFor(elapsedMs * store.getState().timeScale).catch(console.error);
+      advanceSimulation(elapsedMs * store.getState().timeScale).catch(console.error);
     }, TICK_INTERVAL_MS);
   }
 
@@ -108,7 +108,7 @@ export function createSimulation(locationSource: FakeLocationSource): Simulation
     store,
     permissionStore,
     time,
-    runFor,
+    advanceSimulation,
     getSpeedKmh: () => store.getState().drive.speedMps * KMH_PER_MPS,
     selectRoute(routeName) {
       // The vehicle stays where it is: a jump to the route's origin would be part of an open trip.

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../helpers/renderApp';
+import { pressControl, renderApp } from '../helpers/renderApp';
 import { createScriptedDependencies } from '../helpers/scriptedAdapter';
 
 async function connectStandIn() {
@@ -9,8 +9,8 @@ async function connectStandIn() {
     script: (command) => (command === '010C' ? '41 0C 1A F8\r\r>' : undefined),
   });
   const app = await renderApp({ dependencies });
-  await press(/^Connect adapter/);
-  await press(/^OBDII/);
+  await pressControl(/^Connect adapter/);
+  await pressControl(/^OBDII/);
   await app.advanceTime(2000);
   return { ...app, adapter };
 }
@@ -19,7 +19,7 @@ test('engine readings: the reply "41 0C 1A F8" shows as live and 1726 RPM', asyn
   await connectStandIn();
   expect(screen.getByText('Live')).toBeOnTheScreen();
 
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByLabelText('RPM: 1,726 rpm')).toBeOnTheScreen();
 });
 

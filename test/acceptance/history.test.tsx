@@ -3,28 +3,28 @@ import { StyleSheet } from 'react-native';
 
 import { PAIRED_ADAPTER } from '../../dev/standins/fakeBluetoothSource';
 import { getGraphLabels, openTrip, PLOT_WIDTH, scrubTo, swipeTrip } from '../helpers/historyScreens';
-import { press, renderApp, runInApp } from '../helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../helpers/renderApp';
 import { insertFinishedTrip } from '../helpers/tripFixtures';
 
 const MONDAY_MS = Date.UTC(2027, 0, 4, 7);
 const SUNDAY_MS = Date.UTC(2027, 0, 10, 22);
 
-async function recordTrip({ services, drive }: Awaited<ReturnType<typeof renderApp>>) {
+async function recordTrip({ services, driveAtSpeed }: Awaited<ReturnType<typeof renderApp>>) {
   await runInApp(services.recording.startTrip);
-  await drive(40, 30);
-  await drive(80, 30);
+  await driveAtSpeed(40, 30);
+  await driveAtSpeed(80, 30);
   await runInApp(services.recording.stopTrip);
 }
 
 test('1. Empty log: shows the empty-state message, and every total is 0', async () => {
   await renderApp();
 
-  await press('Trips', 'tab');
+  await pressControl('Trips', 'tab');
   expect(screen.getByText('No trips yet — start one from the dashboard.')).toBeOnTheScreen();
 
-  await press('Odometer', 'tab');
+  await pressControl('Odometer', 'tab');
   for (const period of ['Day', 'Week', 'Month', 'Year']) {
-    await press(period, 'radio');
+    await pressControl(period, 'radio');
     expect(screen.getByLabelText('Total distance: 0.0 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('Driving time: 0:00 h')).toBeOnTheScreen();
     expect(screen.getByLabelText('Trips: 0')).toBeOnTheScreen();
@@ -44,12 +44,12 @@ test('8. Trip without adapter: has speed and altitude graphs only, and no compar
 test('9. Comparison view: shows three aligned lines, and the map marker follows the cursor', async () => {
   const app = await renderApp();
   await runInApp(() => app.services.obd.connectAdapter(PAIRED_ADAPTER));
-  await app.drive(40, 5);
+  await app.driveAtSpeed(40, 5);
   await recordTrip(app);
   await openTrip('Morning drive');
   const getMarkerX = () => StyleSheet.flatten(screen.getByTestId('cursor-marker').props.style).left;
 
-  await press('Compare', 'switch');
+  await pressControl('Compare', 'switch');
   expect(getGraphLabels()[0]).toMatch(/^Speed graph.*Engine graph.*Consumption graph/);
   for (const name of ['speedKmh', 'rpm', 'consumptionL100']) {
     expect(screen.getByTestId(`${name}-line`).props.d).toMatch(new RegExp(`^M0,.*L${PLOT_WIDTH},[\\d.]+$`));
@@ -73,8 +73,8 @@ test('10. Weekly totals: 10 km on Monday and 5 km on Sunday make 15 km and 2 tri
     },
   });
 
-  await press('Odometer', 'tab');
-  await press('Week', 'radio');
+  await pressControl('Odometer', 'tab');
+  await pressControl('Week', 'radio');
 
   expect(screen.getByLabelText('Total distance: 15.0 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Trips: 2')).toBeOnTheScreen();
@@ -87,15 +87,15 @@ test('12. Delete trip: a confirmed swipe removes the row and reduces the totals'
       await insertFinishedTrip(services, { id: 'errand', title: 'Errand', distanceM: 5000 });
     },
   });
-  await press('Odometer', 'tab');
+  await pressControl('Odometer', 'tab');
   expect(screen.getByLabelText('Total distance: 15.0 km')).toBeOnTheScreen();
-  await press('Trips', 'tab');
+  await pressControl('Trips', 'tab');
 
   await swipeTrip('errand');
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.queryByText('Errand')).toBeNull();
-  await press('Odometer', 'tab');
+  await pressControl('Odometer', 'tab');
   expect(screen.getByLabelText('Total distance: 10.0 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Trips: 1')).toBeOnTheScreen();
 });

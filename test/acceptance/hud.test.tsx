@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
-import { press, renderApp, runInApp } from '../helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../helpers/renderApp';
 
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 const mockWakeLocks = { count: 0 };
@@ -19,8 +19,8 @@ const getDisplay = () => screen.getByRole('button', { name: /^Head-up display/ }
 
 async function openHud() {
   const app = await renderApp();
-  await app.drive(87, 3);
-  await press('HUD');
+  await app.driveAtSpeed(87, 3);
+  await pressControl('HUD');
   return app;
 }
 
@@ -34,10 +34,10 @@ describe('the HUD', () => {
 
   it('toggles the mirror on a tap', async () => {
     await openHud();
-    await press(/^Head-up display/);
+    await pressControl(/^Head-up display/);
     expect(getDisplay()).not.toHaveStyle(MIRRORED_STYLE);
 
-    await press(/^Head-up display/);
+    await pressControl(/^Head-up display/);
     expect(getDisplay()).toHaveStyle(MIRRORED_STYLE);
   });
 
@@ -86,9 +86,9 @@ describe('the HUD', () => {
   });
 
   it('alerts and shows the limit when it is exceeded', async () => {
-    const { dependencies, drive, services } = await openHud();
+    const { dependencies, driveAtSpeed, services } = await openHud();
     await runInApp(() => services.limiter.updateConfig({ enabled: true, thresholdKmh: 90 }));
-    await drive(95, 1);
+    await driveAtSpeed(95, 1);
 
     expect(dependencies.limiter.alertPlayer.alerts).toEqual(['sound']);
     expect(getDisplay()).toHaveAccessibleName('Head-up display: 95 km/h, over the limit');

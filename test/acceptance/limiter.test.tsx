@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../helpers/renderApp';
+import { pressControl, renderApp } from '../helpers/renderApp';
 
 describe('a limiter at 50 km/h', () => {
   async function exceedLimit() {
-    const { dependencies, drive } = await renderApp();
-    await press('Limiter off');
-    await press('Warn me over the limit', 'switch');
-    await press('50 km/h', 'radio');
-    await press('Back');
-    await drive(45, 3);
-    await drive(55, 1);
-    return { drive, alerts: dependencies.limiter.alertPlayer.alerts };
+    const { dependencies, driveAtSpeed } = await renderApp();
+    await pressControl('Limiter off');
+    await pressControl('Warn me over the limit', 'switch');
+    await pressControl('50 km/h', 'radio');
+    await pressControl('Back');
+    await driveAtSpeed(45, 3);
+    await driveAtSpeed(55, 1);
+    return { driveAtSpeed, alerts: dependencies.limiter.alertPlayer.alerts };
   }
 
   it('alerts at 55 and says so on the dashboard', async () => {
@@ -22,24 +22,24 @@ describe('a limiter at 50 km/h', () => {
   });
 
   it('does not alert at 48', async () => {
-    const { alerts, drive } = await exceedLimit();
-    await drive(48, 15);
+    const { alerts, driveAtSpeed } = await exceedLimit();
+    await driveAtSpeed(48, 15);
 
     expect(alerts).toHaveLength(1);
   });
 
   it('alerts again at 56 when 10 s have passed', async () => {
-    const { alerts, drive } = await exceedLimit();
-    await drive(48, 9);
-    await drive(56, 1);
+    const { alerts, driveAtSpeed } = await exceedLimit();
+    await driveAtSpeed(48, 9);
+    await driveAtSpeed(56, 1);
 
     expect(alerts).toHaveLength(2);
   });
 
   it('does not alert at 56 before 10 s have passed', async () => {
-    const { alerts, drive } = await exceedLimit();
-    await drive(48, 3);
-    await drive(56, 6);
+    const { alerts, driveAtSpeed } = await exceedLimit();
+    await driveAtSpeed(48, 3);
+    await driveAtSpeed(56, 6);
 
     expect(alerts).toHaveLength(1);
   });

@@ -2,17 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNodeDependencies } from '../../dev/node/createNodeDependencies';
 import { FIRST_LAUNCH_PERMISSIONS } from '../../dev/standins/fakePermissionSource';
-import { press, renderApp, runInApp } from '../helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../helpers/renderApp';
 
 async function finishOnboardingWithLocationDenied() {
   const dependencies = createNodeDependencies();
   dependencies.permissionSource.store.setState(FIRST_LAUNCH_PERMISSIONS);
   dependencies.permissionSource.promptAnswer = 'denied';
   const app = await renderApp({ dependencies, isOnboarded: false });
-  await press('Allow location');
-  await press('Continue');
+  await pressControl('Allow location');
+  await pressControl('Continue');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Golf');
-  await press('Go to dashboard');
+  await pressControl('Go to dashboard');
   return app;
 }
 
@@ -26,24 +26,24 @@ describe('a fresh installation with location denied', () => {
 
   it('opens the app settings from the card', async () => {
     const { dependencies } = await finishOnboardingWithLocationDenied();
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(dependencies.permissionSource.openedSettings).toEqual(['app']);
   });
 
   it('starts no trip', async () => {
     const { services } = await finishOnboardingWithLocationDenied();
-    await press('Start trip');
+    await pressControl('Start trip');
 
     expect(services.liveStore.getState().trip).toBeNull();
   });
 
   it('shows the speed after the user returns with location granted', async () => {
-    const { dependencies, drive } = await finishOnboardingWithLocationDenied();
+    const { dependencies, driveAtSpeed } = await finishOnboardingWithLocationDenied();
     await runInApp(() => dependencies.appVisibility.setVisible(false));
     dependencies.permissionSource.store.setState({ location: 'granted' });
     await runInApp(() => dependencies.appVisibility.setVisible(true));
-    await drive(50, 3);
+    await driveAtSpeed(50, 3);
 
     expect(screen.getByLabelText('Speed: 50 km/h')).toBeOnTheScreen();
   });
@@ -58,7 +58,7 @@ it.each([
     const { advanceTime, dependencies } = await renderApp();
     dependencies.permissionSource.store.setState(change);
     await advanceTime(3000);
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(dependencies.permissionSource.openedSettings).toEqual([settings]);

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../helpers/renderApp';
+import { pressControl, renderApp } from '../helpers/renderApp';
 
 async function recordTwoMinuteDrive() {
   const app = await renderApp();
-  await app.drive(60, 3);
-  await press('Start trip');
-  await app.drive(60, 120);
-  await press('Stop trip');
+  await app.driveAtSpeed(60, 3);
+  await pressControl('Start trip');
+  await app.driveAtSpeed(60, 120);
+  await pressControl('Stop trip');
   return app;
 }
 
@@ -23,15 +23,15 @@ describe('a drive at 60 km/h for 2 minutes', () => {
 
   it('adds a row to the log', async () => {
     await recordTwoMinuteDrive();
-    await press('Back');
-    await press('Trips', 'tab');
+    await pressControl('Back');
+    await pressControl('Trips', 'tab');
 
     expect(screen.getByRole('button', { name: /Morning drive.*2\.0 km/ })).toBeOnTheScreen();
   });
 
   it('advances the odometer once', async () => {
     await recordTwoMinuteDrive();
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByLabelText('Odometer: 2.0 km')).toBeOnTheScreen();
   });
@@ -40,23 +40,23 @@ describe('a drive at 60 km/h for 2 minutes', () => {
 describe('stopping a trip under 100 m', () => {
   async function stopShortTrip() {
     const app = await renderApp();
-    await press('Start trip');
-    await app.drive(18, 10);
-    await press('Stop trip');
+    await pressControl('Start trip');
+    await app.driveAtSpeed(18, 10);
+    await pressControl('Stop trip');
     return app;
   }
 
   it('discards it after the prompt', async () => {
     await stopShortTrip();
-    await press('Discard trip');
-    await press('Trips', 'tab');
+    await pressControl('Discard trip');
+    await pressControl('Trips', 'tab');
 
     expect(screen.getByText('No trips yet — start one from the dashboard.')).toBeOnTheScreen();
   });
 
   it('keeps recording when the prompt is declined', async () => {
     await stopShortTrip();
-    await press('Keep recording');
+    await pressControl('Keep recording');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });

@@ -8,20 +8,20 @@ const TRACK = createGpxTrack({ pointCount: 1001 }).replace('<trk>', '<trk><name>
 it('carries an imported trip to a new installation through a backup', async () => {
   const oldPhone = await openPreview();
   await oldPhone.skipOnboarding({ name: 'Ténéré' });
-  await oldPhone.press('Settings', 'tab');
-  await oldPhone.press(/^Import GPX/);
+  await oldPhone.pressControl('Settings', 'tab');
+  await oldPhone.pressControl(/^Import GPX/);
   await pickFiles(oldPhone, 'Choose files', [createTextFile('ride.gpx', createGpxDocument(TRACK))]);
-  await oldPhone.press('Done');
-  await oldPhone.press(/^Back up/);
+  await oldPhone.pressControl('Done');
+  await oldPhone.pressControl(/^Back up/);
   const backup = await pressAndDownload(oldPhone, 'Make backup');
 
   const newPhone = await openPreview();
-  await newPhone.press('Not now');
-  await newPhone.press('Continue');
+  await newPhone.pressControl('Not now');
+  await newPhone.pressControl('Continue');
   await pickFiles(newPhone, 'Restore a backup', [backup]);
-  await newPhone.press('Restore');
-  await newPhone.press('Done');
-  await newPhone.press('Trips', 'tab');
+  await newPhone.pressControl('Restore');
+  await newPhone.pressControl('Done');
+  await newPhone.pressControl('Trips', 'tab');
 
   const label = await newPhone.page.getByRole('button', { name: /Café 🚗/ }).getAttribute('aria-label');
   expect(label).toMatch(/Ténéré.*20\.0 km/);

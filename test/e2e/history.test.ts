@@ -18,14 +18,14 @@ async function openLog(plans: SampleTripPlan[]) {
   const previewPage = await openPreview();
   await previewPage.skipOnboarding();
   await previewPage.page.evaluate((tripPlans) => preview.addSampleTrips(tripPlans), plans);
-  await previewPage.press('Trips', 'tab');
+  await previewPage.pressControl('Trips', 'tab');
   return previewPage;
 }
 
 async function openComparison() {
-  const { page, press } = await openLog([{ ...TRIP_PLAN, durationS: 120, hasAdapter: true }]);
-  await press(/^Morning drive/);
-  await press('Compare', 'switch');
+  const { page, pressControl } = await openLog([{ ...TRIP_PLAN, durationS: 120, hasAdapter: true }]);
+  await pressControl(/^Morning drive/);
+  await pressControl('Compare', 'switch');
   return { page, graph: page.getByRole('slider', { name: /^Speed graph.*Engine graph.*Consumption graph/ }) };
 }
 
@@ -77,7 +77,7 @@ test('a vertical drag on a graph scrolls the page and leaves the cursor', async 
 });
 
 test('a confirmed swipe deletes the trip without opening it', async () => {
-  const { page, press } = await openLog([
+  const { page, pressControl } = await openLog([
     TRIP_PLAN,
     { ...TRIP_PLAN, startTime: '12:00', details: { title: 'Errand' } },
   ]);
@@ -85,7 +85,7 @@ test('a confirmed swipe deletes the trip without opening it', async () => {
   await page.getByText(/^2 trips/).waitFor();
 
   await dragFinger(page, row, -140, 0);
-  await press('Delete');
+  await pressControl('Delete');
 
   await page.getByText(/^1 trip ·/).waitFor();
   expect(await row.count()).toBe(0);
@@ -93,7 +93,7 @@ test('a confirmed swipe deletes the trip without opening it', async () => {
 });
 
 test('a cancelled mouse swipe leaves the row in the log, where a click opens it', async () => {
-  const { page, press } = await openLog([TRIP_PLAN]);
+  const { page, pressControl } = await openLog([TRIP_PLAN]);
   const row = page.getByRole('button', { name: /^Morning drive/ });
   const box = await row.boundingBox();
 
@@ -101,7 +101,7 @@ test('a cancelled mouse swipe leaves the row in the log, where a click opens it'
   await page.mouse.down();
   await page.mouse.move(box.x + 100, box.y + 30, { steps: DRAG_STEP_COUNT });
   await page.mouse.up();
-  await press('Cancel');
+  await pressControl('Cancel');
   await row.click();
 
   expect(await page.getByRole('slider', { name: /^Speed graph/ }).boundingBox()).not.toBeNull();

@@ -3,8 +3,8 @@ import { openPreview } from './openPreview';
 async function openHud(speedKmh: number) {
   const previewPage = await openPreview();
   await previewPage.skipOnboarding();
-  await previewPage.drive(30, { fixedSpeedKmh: speedKmh });
-  await previewPage.press('HUD');
+  await previewPage.runSimulation(30, { fixedSpeedKmh: speedKmh });
+  await previewPage.pressControl('HUD');
   return { page: previewPage.page, display: previewPage.page.getByRole('button', { name: /^Head-up display/ }) };
 }
 

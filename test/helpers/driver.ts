@@ -40,7 +40,7 @@ export function createDriver(
     distanceM += (speedKmh / 3.6) * durationS;
   }
 
-  async function drive(speedKmh: number, durationS: number, { batchSize = 1, overrides }: DriveOptions = {}) {
+  async function driveAtSpeed(speedKmh: number, durationS: number, { batchSize = 1, overrides }: DriveOptions = {}) {
     const batch: LocationFix[] = [];
     for (let elapsedS = 1; elapsedS <= durationS; elapsedS++) {
       await driveWithoutSignal(speedKmh, 1);
@@ -52,9 +52,9 @@ export function createDriver(
   }
 
   return {
-    drive,
+    driveAtSpeed,
     driveWithoutSignal,
-    park: (durationS: number, options?: DriveOptions) => drive(0, durationS, options),
+    parkVehicle: (durationS: number, options?: DriveOptions) => driveAtSpeed(0, durationS, options),
     createFix,
     getDistanceM: () => distanceM,
   };

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { press, runInApp } from './renderApp';
+import { pressControl, runInApp } from './renderApp';
 
 /** The graphs are laid out so that their plots are this wide. */
 export const PLOT_WIDTH = 300;
@@ -16,8 +16,8 @@ async function layOutView(testId: string, width: number, height: number) {
 
 /** Opens Trip detail from the log, with its map and graphs laid out. */
 export async function openTrip(title: string) {
-  await press('Trips', 'tab');
-  await press(new RegExp(`^${title},`));
+  await pressControl('Trips', 'tab');
+  await pressControl(new RegExp(`^${title},`));
   await layOutView('route-grid', GRAPH_CARD_WIDTH, 200);
   await layOutView('trip-graphs', GRAPH_CARD_WIDTH, 600);
 }

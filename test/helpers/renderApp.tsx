@@ -35,7 +35,7 @@ export async function runInApp(action: () => unknown) {
 }
 
 /** Presses the control with this role and label. When a dialog repeats a label, the dialog's control is pressed. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   await runInApp(() => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!));
 }
 
@@ -65,8 +65,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
     services,
     dependencies,
     driver,
-    drive: (speedKmh: number, durationS: number, driveOptions?: DriveOptions) =>
-      runInApp(() => driver.drive(speedKmh, durationS, driveOptions)),
+    driveAtSpeed: (speedKmh: number, durationS: number, driveOptions?: DriveOptions) =>
+      runInApp(() => driver.driveAtSpeed(speedKmh, durationS, driveOptions)),
     advanceTime: (durationMs: number) => runInApp(() => dependencies.timeSource.advanceTime(durationMs)),
   };
 }

@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { createNodeDependencies } from '../../dev/node/createNodeDependencies';
 import { createSimulatedAdapter } from '../../dev/simulation/vehicle/simulatedAdapter';
-import { press, renderApp, runInApp } from '../helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../helpers/renderApp';
 
 const FIX_COUNT = 10;
 const FRAME_COUNT = 50;
@@ -21,9 +21,9 @@ async function renderProfiledTrip(dependencies = createNodeDependencies()) {
       </Profiler>
     ),
   });
-  await app.drive(60, 3);
-  await press('Start trip');
-  await app.drive(60, 3);
+  await app.driveAtSpeed(60, 3);
+  await pressControl('Start trip');
+  await app.driveAtSpeed(60, 3);
 
   async function countCommits(action: () => Promise<unknown>) {
     onRender.mockClear();
@@ -36,7 +36,7 @@ async function renderProfiledTrip(dependencies = createNodeDependencies()) {
 
 export async function countAnimationCommits() {
   const { countCommits, driver } = await renderProfiledTrip();
-  await act(() => driver.drive(80, 1));
+  await act(() => driver.driveAtSpeed(80, 1));
   const commitCount = await countCommits(async () => {
     for (let index = 0; index < FRAME_COUNT; index++) await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
   });
@@ -44,12 +44,12 @@ export async function countAnimationCommits() {
 }
 
 export async function countHiddenScreenCommits() {
-  const { countCommits, drive } = await renderProfiledTrip();
+  const { countCommits, driveAtSpeed } = await renderProfiledTrip();
   async function driveWithChangingSpeed() {
-    for (let index = 0; index < FIX_COUNT; index++) await drive(61 + index, 1);
+    for (let index = 0; index < FIX_COUNT; index++) await driveAtSpeed(61 + index, 1);
   }
   const visibleCommitCount = await countCommits(driveWithChangingSpeed);
-  for (const tab of ['Odometer', 'Settings', 'Trips']) await press(tab, 'tab');
+  for (const tab of ['Odometer', 'Settings', 'Trips']) await pressControl(tab, 'tab');
   return { visibleCommitCount, hiddenCommitCount: await countCommits(driveWithChangingSpeed) };
 }
 
@@ -59,9 +59,9 @@ export async function countEngineReadingRenders() {
   const { timeSource } = dependencies;
   // An accelerating engine, so that every reply changes the readings.
   dependencies.obd = createSimulatedAdapter(timeSource, () => timeSource.getMonotonicTimeMs() / 300).dependencies;
-  const { advanceTime, countCommits, drive, services } = await renderProfiledTrip(dependencies);
+  const { advanceTime, countCommits, driveAtSpeed, services } = await renderProfiledTrip(dependencies);
   await runInApp(() => services.obd.connectAdapter(ADAPTER));
-  await drive(60, 10);
+  await driveAtSpeed(60, 10);
   const getTripProps = () => [/^Speed:/, /^Odometer:/, /^Distance:/].map((label) => screen.getByLabelText(label).props);
 
   const previousProps = getTripProps();

@@ -5,60 +5,60 @@ import type { Scene } from '../scene';
 
 const PERMISSION_POLL_S = 4;
 
-async function setPermissions({ page, drive }: PreviewPage, changes: Partial<PermissionState>): Promise<void> {
+async function setPermissions({ page, runSimulation }: PreviewPage, changes: Partial<PermissionState>): Promise<void> {
   await page.evaluate((state) => void preview.simulation.permissionStore.setState(state), {
     ...GRANTED_PERMISSIONS,
     ...changes,
   });
-  await drive(PERMISSION_POLL_S);
+  await runSimulation(PERMISSION_POLL_S);
 }
 
 export const DASHBOARD_SCENES: Scene[] = [
   {
     name: 'onboarding',
-    async run({ page, press }, capture) {
-      await capture('location');
-      await press('Allow location');
-      await capture('background');
-      await press('Allow in background');
-      await capture('unit');
-      await press('Continue');
-      await capture('vehicle');
-      await press('Go to dashboard');
+    async run({ page, pressControl }, captureState) {
+      await captureState('location');
+      await pressControl('Allow location');
+      await captureState('background');
+      await pressControl('Allow in background');
+      await captureState('unit');
+      await pressControl('Continue');
+      await captureState('vehicle');
+      await pressControl('Go to dashboard');
       await page.getByRole('alert').waitFor();
-      await capture('vehicle-invalid');
+      await captureState('vehicle-invalid');
     },
   },
   {
     name: 'dashboard',
-    async run({ drive, press, skipOnboarding }, capture) {
+    async run({ runSimulation, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding({ odometerReadingM: 48_189_800 });
-      await capture('searching');
-      await drive(5, { fixedSpeedKmh: 0 });
-      await capture('ready');
-      await press('Start trip');
-      await press('Stop trip');
-      await capture('short-trip');
-      await press('Keep recording');
-      await drive(600, { fixedSpeedKmh: null });
-      await drive(20, { fixedSpeedKmh: 87 });
-      await capture('recording');
-      await press('Pause trip');
-      await capture('paused');
-      await press('Resume trip');
-      await drive(8, { signal: 'weak' });
-      await capture('weak-signal');
-      await drive(610, { signal: 'good', fixedSpeedKmh: 0 });
-      await capture('auto-paused');
-      await drive(1810);
-      await capture('long-pause');
-      await press('Vehicle: Golf');
-      await capture('vehicle-switcher');
+      await captureState('searching');
+      await runSimulation(5, { fixedSpeedKmh: 0 });
+      await captureState('ready');
+      await pressControl('Start trip');
+      await pressControl('Stop trip');
+      await captureState('short-trip');
+      await pressControl('Keep recording');
+      await runSimulation(600, { fixedSpeedKmh: null });
+      await runSimulation(20, { fixedSpeedKmh: 87 });
+      await captureState('recording');
+      await pressControl('Pause trip');
+      await captureState('paused');
+      await pressControl('Resume trip');
+      await runSimulation(8, { signal: 'weak' });
+      await captureState('weak-signal');
+      await runSimulation(610, { signal: 'good', fixedSpeedKmh: 0 });
+      await captureState('auto-paused');
+      await runSimulation(1810);
+      await captureState('long-pause');
+      await pressControl('Vehicle: Golf');
+      await captureState('vehicle-switcher');
     },
   },
   {
     name: 'dashboard-full',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding({ odometerReadingM: 48_189_800 });
       await page.evaluate(() =>
         preview.services.obd.connectAdapter({
@@ -66,84 +66,84 @@ export const DASHBOARD_SCENES: Scene[] = [
           address: { transport: 'bluetooth', btAddress: '02:00:00:00:00:01' },
         }),
       );
-      await press('Limiter off');
-      await press('Warn me over the limit', 'switch');
-      await press(/^100/, 'radio');
-      await press('Back');
-      await drive(10);
-      await press('Start trip');
-      await drive(1456);
-      await drive(20, { fixedSpeedKmh: 87 });
-      await capture('recording');
-      await drive(8, { fixedSpeedKmh: 112 });
-      await capture('over-limit');
+      await pressControl('Limiter off');
+      await pressControl('Warn me over the limit', 'switch');
+      await pressControl(/^100/, 'radio');
+      await pressControl('Back');
+      await runSimulation(10);
+      await pressControl('Start trip');
+      await runSimulation(1456);
+      await runSimulation(20, { fixedSpeedKmh: 87 });
+      await captureState('recording');
+      await runSimulation(8, { fixedSpeedKmh: 112 });
+      await captureState('over-limit');
     },
   },
   {
     name: 'dashboard-boat',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding({ name: 'Marguerite', type: 'boat', showsEnginePanel: false, odometerReadingM: 2_226_000 });
       await page.evaluate(() => void preview.services.settingsStore.setState({ unit: 'kn' }));
-      await drive(5, { routeName: 'sailing' });
-      await press('Start trip');
-      await drive(1476);
-      await capture('recording');
+      await runSimulation(5, { routeName: 'sailing' });
+      await pressControl('Start trip');
+      await runSimulation(1476);
+      await captureState('recording');
     },
   },
   {
     name: 'dashboard-large-values',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding({
         name: 'Mercedes-Benz Sprinter 519 CDI Long Roof',
         type: 'truck',
         odometerReadingM: 1_234_567_800,
       });
-      await drive(40, { fixedSpeedKmh: 248 });
-      await press('Start trip');
-      await drive(20);
+      await runSimulation(40, { fixedSpeedKmh: 248 });
+      await pressControl('Start trip');
+      await runSimulation(20);
       await page.evaluate(() => {
         const { liveStore } = preview.services;
         liveStore.setState(({ trip }) => ({ trip: trip && { ...trip, distanceM: 1_284_600, durationS: 45_296 } }));
       });
-      await capture('recording');
+      await captureState('recording');
     },
   },
   {
     name: 'dashboard-problems',
-    async run(previewPage, capture) {
-      const { drive, page, press, reload, skipOnboarding } = previewPage;
+    async run(previewPage, captureState) {
+      const { runSimulation, page, pressControl, reloadPage, skipOnboarding } = previewPage;
       await skipOnboarding();
       await setPermissions(previewPage, { location: 'denied' });
-      await capture('location-denied');
+      await captureState('location-denied');
       await setPermissions(previewPage, { location: 'requestable' });
-      await capture('location-not-asked');
+      await captureState('location-not-asked');
       await setPermissions(previewPage, { isLocationPrecise: false });
-      await capture('location-approximate');
+      await captureState('location-approximate');
       await setPermissions(previewPage, { isLocationEnabled: false });
-      await capture('location-off');
+      await captureState('location-off');
       await setPermissions(previewPage, { backgroundLocation: 'requestable' });
-      await press('Start trip');
-      await drive(40);
-      await capture('foreground-only');
+      await pressControl('Start trip');
+      await runSimulation(40);
+      await captureState('foreground-only');
       await page.evaluate(() => preview.dependencies.appVisibility.setVisible(false));
-      await drive(30);
+      await runSimulation(30);
       await page.evaluate(() => preview.dependencies.appVisibility.setVisible(true));
-      await drive(5);
-      await capture('not-recorded');
-      await press('Allow in background');
-      await capture('background-explanation');
-      await press('Allow in background');
+      await runSimulation(5);
+      await captureState('not-recorded');
+      await pressControl('Allow in background');
+      await captureState('background-explanation');
+      await pressControl('Allow in background');
       await page.evaluate(() => preview.services.recording.dismissNotice());
-      await drive(10, { storage: 'writesFail' });
-      await capture('write-failure');
-      await drive(0, { storage: 'openFails' });
-      await reload();
-      await capture('database-failure');
-      await drive(0, { storage: 'working' });
-      await press('Retry');
+      await runSimulation(10, { storage: 'writesFail' });
+      await captureState('write-failure');
+      await runSimulation(0, { storage: 'openFails' });
+      await reloadPage();
+      await captureState('database-failure');
+      await runSimulation(0, { storage: 'working' });
+      await pressControl('Retry');
       await page.getByText('Your trip continues').waitFor();
-      await drive(5);
-      await capture('recovered');
+      await runSimulation(5);
+      await captureState('recovered');
       await page.evaluate(() => {
         const { liveStore } = preview.services;
         // A start time that is not a number makes the trip card throw while it renders.
@@ -151,7 +151,7 @@ export const DASHBOARD_SCENES: Scene[] = [
       });
       // In a browser, the unmounted stack navigator leaves the page at a fixed height.
       await page.addStyleTag({ content: 'body { height: 100% !important }' });
-      await capture('render-failure');
+      await captureState('render-failure');
     },
   },
 ];

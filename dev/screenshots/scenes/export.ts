@@ -21,10 +21,10 @@ const GPX_FILE = createTextFile(
 );
 const ROUTE_FILE = createTextFile('Planned route from Rotterdam harbour to Milan.gpx', createGpxDocument('<rte/>'));
 
-async function openSettings({ page, press, skipOnboarding }: PreviewPage): Promise<void> {
+async function openSettings({ page, pressControl, skipOnboarding }: PreviewPage): Promise<void> {
   await skipOnboarding({ name: LONG_VEHICLE_NAME });
   await page.evaluate((plans) => preview.addSampleTrips(plans), TRIP_PLANS);
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   await page.getByRole('button', { name: /^Import GPX/ }).scrollIntoViewIfNeeded();
 }
 
@@ -37,103 +37,103 @@ async function suspendAtStep({ page }: PreviewPage, stepNumber: number): Promise
 export const EXPORT_SCENES: Scene[] = [
   {
     name: 'data-share',
-    async run(previewPage, capture) {
-      const { page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl } = previewPage;
       await openSettings(previewPage);
-      await press('Trips', 'tab');
-      await press(/drive/);
-      await press('Share trip');
-      await capture('format');
+      await pressControl('Trips', 'tab');
+      await pressControl(/drive/);
+      await pressControl('Share trip');
+      await captureState('format');
       await suspendAtStep(previewPage, 1);
-      await press(/^GPX/);
+      await pressControl(/^GPX/);
       await page.getByRole('progressbar').waitFor();
-      await capture('progress');
+      await captureState('progress');
     },
   },
   {
     name: 'data-backup',
-    async run(previewPage, capture) {
-      const { page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl } = previewPage;
       await openSettings(previewPage);
-      await capture('section');
-      await press(/^Back up/);
-      await capture('contents');
+      await captureState('section');
+      await pressControl(/^Back up/);
+      await captureState('contents');
       const resumeSteps = await suspendAtStep(previewPage, 2);
-      await press('Make backup');
-      await capture('progress');
-      await press('Cancel');
-      await capture('cancelling');
+      await pressControl('Make backup');
+      await captureState('progress');
+      await pressControl('Cancel');
+      await captureState('cancelling');
       await resumeSteps();
-      await capture('cancelled');
-      await press(/^Back up/);
+      await captureState('cancelled');
+      await pressControl(/^Back up/);
       await page.getByText(/^Cancelled/).waitFor({ state: 'hidden' });
       await page.evaluate(() => {
         preview.dependencies.export.files.createFile = () => {
           throw new Error('ENOSPC (simulated)');
         };
       });
-      await press('Make backup');
+      await pressControl('Make backup');
       await page.getByRole('button', { name: 'Close' }).waitFor();
-      await capture('failed');
+      await captureState('failed');
     },
   },
   {
     name: 'data-restore',
-    async run(previewPage, capture) {
-      const { drive, page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { runSimulation, page, pressControl } = previewPage;
       await openSettings(previewPage);
-      await press(/^Back up/);
+      await pressControl(/^Back up/);
       const backup = await pressAndDownload(previewPage, 'Make backup');
       await page.evaluate(() => preview.services.database.write((transaction) => transaction.run('DELETE FROM trips')));
       const newerBytes = new Uint8Array(gzipSync('{"format":"waymeter-backup","version":99}\n'));
 
       for (const [stateName, file] of Object.entries({ foreign: GPX_FILE, newer: { ...backup, bytes: newerBytes } })) {
         await pickFiles(previewPage, /^Restore a backup/, [file]);
-        await capture(stateName);
-        await press('Close');
+        await captureState(stateName);
+        await pressControl('Close');
       }
       await pickFiles(previewPage, /^Restore a backup/, [{ ...backup, bytes: backup.bytes.slice(0, -100) }]);
-      await press('Restore');
+      await pressControl('Restore');
       await page.getByText(/damaged/).waitFor();
-      await capture('damaged');
-      await press('Close');
+      await captureState('damaged');
+      await pressControl('Close');
 
-      await press('Start trip');
-      await drive(30, { fixedSpeedKmh: 60 });
-      await press('Settings', 'tab');
+      await pressControl('Start trip');
+      await runSimulation(30, { fixedSpeedKmh: 60 });
+      await pressControl('Settings', 'tab');
       await pickFiles(previewPage, /^Restore a backup/, [backup]);
-      await capture('stop-trip');
-      await press('Stop trip');
-      await capture('preview');
+      await captureState('stop-trip');
+      await pressControl('Stop trip');
+      await captureState('preview');
       const resumeSteps = await suspendAtStep(previewPage, 2);
-      await press('Restore');
-      await capture('progress');
+      await pressControl('Restore');
+      await captureState('progress');
       await resumeSteps();
       await page.getByRole('heading', { name: 'Backup restored' }).waitFor();
-      await capture('result');
+      await captureState('result');
     },
   },
   {
     name: 'data-import',
-    async run(previewPage, capture) {
-      const { page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl } = previewPage;
       const importFiles = async (files: MemoryFile[]): Promise<void> => {
-        await press(/^Import GPX/);
+        await pressControl(/^Import GPX/);
         await pickFiles(previewPage, 'Choose files', files);
       };
       const captureResult = async (stateName: string): Promise<void> => {
         await page.getByRole('button', { name: 'Done' }).waitFor();
-        await capture(stateName);
-        await press('Done');
+        await captureState(stateName);
+        await pressControl('Done');
       };
 
       await openSettings(previewPage);
-      await press(/^Import GPX/);
-      await capture('vehicle');
+      await pressControl(/^Import GPX/);
+      await captureState('vehicle');
       const resumeSteps = await suspendAtStep(previewPage, 3);
       await pickFiles(previewPage, 'Choose files', [GPX_FILE]);
-      await capture('progress');
-      await press('Cancel');
+      await captureState('progress');
+      await pressControl('Cancel');
       await resumeSteps();
       await captureResult('cancelled');
       await importFiles([GPX_FILE, ROUTE_FILE]);

@@ -71,102 +71,102 @@ async function scrollToText(page: Page, text: string): Promise<void> {
 export const HISTORY_SCENES: Scene[] = [
   {
     name: 'history-empty',
-    async run({ press, skipOnboarding }, capture) {
+    async run({ pressControl, skipOnboarding }, captureState) {
       await skipOnboarding();
-      await press('Trips', 'tab');
-      await capture('log');
-      await press('Odometer', 'tab');
-      await capture('odometer');
+      await pressControl('Trips', 'tab');
+      await captureState('log');
+      await pressControl('Odometer', 'tab');
+      await captureState('odometer');
     },
   },
   {
     name: 'history-samples',
-    async run(previewPage, capture) {
-      const { page, press, skipOnboarding } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl, skipOnboarding } = previewPage;
       await skipOnboarding();
       await addTrips(previewPage);
-      await press('Trips', 'tab');
-      await capture('log');
-      await press('Filter by purpose');
-      await press('Business', 'radio');
-      await capture('log-business');
-      await press('Ténéré', 'radio');
-      await capture('log-no-matches');
-      await press('Show all trips');
-      await press('Remove the purpose filter');
+      await pressControl('Trips', 'tab');
+      await captureState('log');
+      await pressControl('Filter by purpose');
+      await pressControl('Business', 'radio');
+      await captureState('log-business');
+      await pressControl('Ténéré', 'radio');
+      await captureState('log-no-matches');
+      await pressControl('Show all trips');
+      await pressControl('Remove the purpose filter');
 
-      await press(/^Morning drive, 0?8:12/);
-      await capture('detail');
-      await press('Compare', 'switch');
-      await capture('detail-compare');
+      await pressControl(/^Morning drive, 0?8:12/);
+      await captureState('detail');
+      await pressControl('Compare', 'switch');
+      await captureState('detail-compare');
       await scrollToText(page, 'Time by engine speed (rpm)');
-      await capture('detail-style');
-      await press('More actions');
-      await capture('detail-menu');
-      await press('Delete trip');
-      await capture('detail-delete');
-      await press('Cancel');
-      await press(/^Business, Site visit/);
-      await capture('edit');
-      await press('Back');
-      await press('Back');
+      await captureState('detail-style');
+      await pressControl('More actions');
+      await captureState('detail-menu');
+      await pressControl('Delete trip');
+      await captureState('detail-delete');
+      await pressControl('Cancel');
+      await pressControl(/^Business, Site visit/);
+      await captureState('edit');
+      await pressControl('Back');
+      await pressControl('Back');
 
-      await press(/^Evening drive, 17:48/);
-      await press('Compare', 'switch');
-      await capture('detail-gaps');
-      await press('Back');
+      await pressControl(/^Evening drive, 17:48/);
+      await pressControl('Compare', 'switch');
+      await captureState('detail-gaps');
+      await pressControl('Back');
 
-      await press('Odometer', 'tab');
-      await capture('odometer-week');
+      await pressControl('Odometer', 'tab');
+      await captureState('odometer-week');
       for (const period of ['Day', 'Month', 'Year']) {
-        await press(period, 'radio');
-        await capture(`odometer-${period.toLowerCase()}`);
+        await pressControl(period, 'radio');
+        await captureState(`odometer-${period.toLowerCase()}`);
       }
     },
   },
   {
     name: 'history-problems',
-    async run(previewPage, capture) {
-      const { page, press, skipOnboarding } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl, skipOnboarding } = previewPage;
       await skipOnboarding();
       await addTrips(previewPage, [SHORT_PLAN]);
       await renameTable(page, 'trips', 'unreadableTrips');
-      await press('Trips', 'tab');
-      await capture('log-failed');
+      await pressControl('Trips', 'tab');
+      await captureState('log-failed');
       await renameTable(page, 'unreadableTrips', 'trips');
       await renameTable(page, 'tripPoints', 'unreadablePoints');
-      await press('Retry');
-      await press(/^Around the block/);
-      await capture('detail-failed');
-      await press(/^Purpose and note/);
+      await pressControl('Retry');
+      await pressControl(/^Around the block/);
+      await captureState('detail-failed');
+      await pressControl(/^Purpose and note/);
       await page.getByRole('textbox', { name: 'Title' }).fill('');
-      await press('Save');
-      await capture('edit-invalid');
+      await pressControl('Save');
+      await captureState('edit-invalid');
     },
   },
   {
     name: 'history-extremes',
-    async run(previewPage, capture) {
-      const { page, press, skipOnboarding } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl, skipOnboarding } = previewPage;
       await skipOnboarding({ name: LONG_VEHICLE_NAME, type: 'truck', odometerReadingM: 1_234_567_800 });
       await addTrips(previewPage, EXTREME_PLANS);
-      await press('Trips', 'tab');
-      await capture('log');
-      await press(/^Around the block/);
-      await capture('detail-150-m');
-      await press('Back');
-      await press(/^Rotterdam/);
-      await press('Compare', 'switch');
-      await capture('detail-10-hours');
+      await pressControl('Trips', 'tab');
+      await captureState('log');
+      await pressControl(/^Around the block/);
+      await captureState('detail-150-m');
+      await pressControl('Back');
+      await pressControl(/^Rotterdam/);
+      await pressControl('Compare', 'switch');
+      await captureState('detail-10-hours');
       await page.evaluate(
         () => void preview.services.settingsStore.setState({ unit: 'mph', consumptionUnit: 'mpgUs' }),
       );
-      await capture('detail-10-hours-mph');
+      await captureState('detail-10-hours-mph');
       await scrollToText(page, 'Fuel used');
-      await capture('detail-10-hours-style');
-      await press('Back');
-      await press('Odometer', 'tab');
-      await capture('odometer');
+      await captureState('detail-10-hours-style');
+      await pressControl('Back');
+      await pressControl('Odometer', 'tab');
+      await captureState('odometer');
     },
   },
 ];

@@ -8,12 +8,12 @@ const RECOVERY_DURATION_S = 15;
 const LONG_DEVICE_LABEL = 'Super Mini ELM327 Bluetooth OBD2 V2.1 Diagnostic Scanner';
 
 async function changeAdapter(
-  { page, drive }: PreviewPage,
+  { page, runSimulation }: PreviewPage,
   changes: Partial<SimulatedAdapterState>,
   durationS = RECOVERY_DURATION_S,
 ): Promise<void> {
   await page.evaluate((state) => preview.adapter.store.setState(state), changes);
-  await drive(durationS);
+  await runSimulation(durationS);
 }
 
 async function changeBluetooth({ page }: PreviewPage, changes: Partial<FakeBluetoothState>): Promise<void> {
@@ -23,82 +23,82 @@ async function changeBluetooth({ page }: PreviewPage, changes: Partial<FakeBluet
 export const OBD_SCENES: Scene[] = [
   {
     name: 'adapter',
-    async run(previewPage, capture) {
-      const { drive, page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { runSimulation, page, pressControl } = previewPage;
       await changeBluetooth(previewPage, { status: 'requestable' });
       await previewPage.skipOnboarding();
-      await press(/^Connect adapter/);
-      await capture('permission');
-      await press('Allow Bluetooth');
-      await capture('devices');
-      await press(/^OBDII/);
-      await capture('connecting');
-      await drive(RECOVERY_DURATION_S);
-      await capture('live');
+      await pressControl(/^Connect adapter/);
+      await captureState('permission');
+      await pressControl('Allow Bluetooth');
+      await captureState('devices');
+      await pressControl(/^OBDII/);
+      await captureState('connecting');
+      await runSimulation(RECOVERY_DURATION_S);
+      await captureState('live');
       await changeAdapter(previewPage, { isIgnitionOn: false }, 4);
-      await capture('ignitionOff');
+      await captureState('ignitionOff');
       await changeAdapter(previewPage, { isIgnitionOn: true, isDiesel: true });
-      await capture('diesel');
-      await press(/^How to connect/);
-      await capture('guide');
-      await press('Done');
-      await press(/^Adapter not showing/);
-      await capture('fixes');
-      await press('Done');
-      await press('Forget this adapter');
-      await capture('forget');
-      await press('Cancel');
-      await press('Disconnect');
+      await captureState('diesel');
+      await pressControl(/^How to connect/);
+      await captureState('guide');
+      await pressControl('Done');
+      await pressControl(/^Adapter not showing/);
+      await captureState('fixes');
+      await pressControl('Done');
+      await pressControl('Forget this adapter');
+      await captureState('forget');
+      await pressControl('Cancel');
+      await pressControl('Disconnect');
       await changeBluetooth(previewPage, { status: 'off' });
       await page.getByText('Bluetooth is off').waitFor();
-      await capture('bluetoothOff');
+      await captureState('bluetoothOff');
       await changeBluetooth(previewPage, { status: 'denied' });
       await page.getByText('Bluetooth not allowed').waitFor();
-      await capture('bluetoothDenied');
+      await captureState('bluetoothDenied');
     },
   },
   {
     name: 'adapterProblems',
-    async run(previewPage, capture) {
-      const { page, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { page, pressControl } = previewPage;
       const address = { transport: 'bluetooth', btAddress: '02:00:00:00:00:04' } as const;
       await changeBluetooth(previewPage, { devices: [{ address, label: LONG_DEVICE_LABEL, signalDbm: null }] });
       await previewPage.skipOnboarding({ name: 'Mercedes-Benz Sprinter 319 CDI long base' });
-      await press(/^Connect adapter/);
-      await press(/^Super Mini/);
-      await previewPage.drive(RECOVERY_DURATION_S);
-      await capture('longNames');
-      await press('Wi-Fi', 'radio');
+      await pressControl(/^Connect adapter/);
+      await pressControl(/^Super Mini/);
+      await previewPage.runSimulation(RECOVERY_DURATION_S);
+      await captureState('longNames');
+      await pressControl('Wi-Fi', 'radio');
       await page.getByLabel('Host').fill('127.0.0');
       await page.getByLabel('Port').fill('70000');
-      await press('Connect over Wi-Fi');
-      await capture('wifiInvalid');
+      await pressControl('Connect over Wi-Fi');
+      await captureState('wifiInvalid');
       await page.getByLabel('Host').fill('127.0.0.1');
       await page.getByLabel('Port').fill('35000');
       await changeAdapter(previewPage, { condition: 'unplugged' }, 1);
-      await press('Connect over Wi-Fi');
-      await capture('wifiUnreachable');
+      await pressControl('Connect over Wi-Fi');
+      await captureState('wifiUnreachable');
     },
   },
   {
     name: 'engine',
-    async run(previewPage, capture) {
-      const { drive, press } = previewPage;
+    async run(previewPage, captureState) {
+      const { runSimulation, pressControl } = previewPage;
       await previewPage.skipOnboarding();
-      await press(/^Connect adapter/);
-      await press(/^OBDII/);
-      await press('Back');
-      await drive(5, { fixedSpeedKmh: 87 });
-      await press(/^Start/);
-      await drive(240);
-      await capture('live');
+      await pressControl(/^Connect adapter/);
+      await pressControl(/^OBDII/);
+      await pressControl('Back');
+      await runSimulation(5, { fixedSpeedKmh: 87 });
+      await pressControl(/^Start/);
+      await runSimulation(240);
+      await captureState('live');
       await changeAdapter(previewPage, { isDiesel: true });
-      await capture('diesel');
+      await captureState('diesel');
       await changeAdapter(previewPage, { condition: 'silent' });
-      await capture('silent');
+      await captureState('silent');
       await changeAdapter(previewPage, { condition: 'working' });
-      await press('HUD');
-      await capture('hud');
+      await pressControl('HUD');
+      await captureState('hud');
     },
   },
 ];

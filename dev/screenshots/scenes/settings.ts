@@ -19,70 +19,70 @@ async function scrollToText(page: Page, text: string): Promise<void> {
 export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'limiter',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding();
-      await drive(ACCELERATION_S, { fixedSpeedKmh: 87 });
-      await press('Limiter off');
-      await press('Warn me over the limit', 'switch');
-      await capture('on');
+      await runSimulation(ACCELERATION_S, { fixedSpeedKmh: 87 });
+      await pressControl('Limiter off');
+      await pressControl('Warn me over the limit', 'switch');
+      await captureState('on');
       await page.getByRole('textbox').fill('450');
-      await capture('invalid');
-      await press('80 km/h', 'radio');
+      await captureState('invalid');
+      await pressControl('80 km/h', 'radio');
       await page.evaluate(() => {
         preview.simulation.permissionStore.setState({ backgroundLocation: 'requestable' });
         preview.services.settingsStore.setState({ unit: 'kn' });
       });
-      await drive(PERMISSION_POLL_S);
-      await capture('foreground-only');
+      await runSimulation(PERMISSION_POLL_S);
+      await captureState('foreground-only');
       await page.evaluate(() => preview.services.limiter.updateConfig({ alertType: 'flash' }));
       // With the page's timers stopped, the flash stays lit. The Dashboard would not resize without them.
       await page.clock.install();
       await page.clock.pauseAt(Date.now() + 60_000);
       await page.evaluate(() => preview.services.limiter.testAlert());
-      await capture('flash');
+      await captureState('flash');
     },
   },
   {
     name: 'hud',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding();
-      await drive(ACCELERATION_S, { fixedSpeedKmh: 87 });
-      await press('HUD');
-      await capture('hint');
+      await runSimulation(ACCELERATION_S, { fixedSpeedKmh: 87 });
+      await pressControl('HUD');
+      await captureState('hint');
       await page.getByText('Tap to flip').waitFor({ state: 'hidden' });
-      await capture('mirrored');
+      await captureState('mirrored');
       await page.getByRole('button', { name: /^Head-up display/ }).click({ delay: LONG_PRESS_MS });
-      await press(/^Connect adapter/);
-      await press(/^OBDII/);
-      await drive(ACCELERATION_S);
-      await press('Back');
-      await press('HUD');
+      await pressControl(/^Connect adapter/);
+      await pressControl(/^OBDII/);
+      await runSimulation(ACCELERATION_S);
+      await pressControl('Back');
+      await pressControl('HUD');
       await page.getByText('Tap to flip').waitFor({ state: 'hidden' });
-      await capture('rpm');
-      await press(/^Head-up display/);
+      await captureState('rpm');
+      await pressControl(/^Head-up display/);
       await page.evaluate(() => preview.services.limiter.updateConfig({ enabled: true }));
-      await drive(ACCELERATION_S, { fixedSpeedKmh: 128 });
-      await capture('over-limit');
+      await runSimulation(ACCELERATION_S, { fixedSpeedKmh: 128 });
+      await captureState('over-limit');
       await page.evaluate(() => void preview.services.settingsStore.setState({ unit: 'kn' }));
-      await drive(ACCELERATION_S, { fixedSpeedKmh: 45 });
-      await capture('knots');
-      await drive(10, { signal: 'weak' });
-      await capture('weak-signal');
+      await runSimulation(ACCELERATION_S, { fixedSpeedKmh: 45 });
+      await captureState('knots');
+      await runSimulation(10, { signal: 'weak' });
+      await captureState('weak-signal');
     },
   },
   {
     name: 'settings',
-    async run({ drive, page, press, skipOnboarding }, capture) {
+    async run({ runSimulation, page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding();
       const motorcycle = { ...DEFAULT_VEHICLE, name: 'Ténéré', type: 'motorcycle' } as const;
       await page.evaluate((vehicle) => preview.services.vehicles.addVehicle(vehicle), motorcycle);
-      await press('Settings', 'tab');
-      await capture('top');
-      await press(/^Accuracy filter/);
-      await capture('accuracy-filter');
-      await press('Cancel');
+      await pressControl('Settings', 'tab');
+      await captureState('top');
+      await pressControl(/^Accuracy filter/);
+      await captureState('accuracy-filter');
+      await pressControl('Cancel');
       await scrollToText(page, 'Engine units');
-      await capture('middle');
+      await captureState('middle');
       await page.evaluate(() =>
         preview.simulation.permissionStore.setState({
           isLocationPrecise: false,
@@ -90,43 +90,43 @@ export const SETTINGS_SCENES: Scene[] = [
           notifications: 'denied',
         }),
       );
-      await drive(PERMISSION_POLL_S);
+      await runSimulation(PERMISSION_POLL_S);
       await scrollToText(page, 'Permissions');
-      await capture('permissions-missing');
-      await press(/^Start trips automatically/, 'switch');
+      await captureState('permissions-missing');
+      await pressControl(/^Start trips automatically/, 'switch');
       await scrollToText(page, 'Recording');
-      await capture('auto-start-foreground-only');
-      await press('About Waymeter');
-      await capture('about');
+      await captureState('auto-start-foreground-only');
+      await pressControl('About Waymeter');
+      await captureState('about');
     },
   },
   {
     name: 'vehicle',
-    async run({ page, press, skipOnboarding }, capture) {
+    async run({ page, pressControl, skipOnboarding }, captureState) {
       await skipOnboarding({ odometerReadingM: 48_213_600, fuelType: 'petrol', engineDisplacementL: 1.4 });
-      await press('Settings', 'tab');
-      await press(/^Golf, Car/);
-      await capture('edit');
+      await pressControl('Settings', 'tab');
+      await pressControl(/^Golf, Car/);
+      await captureState('edit');
       await scrollToText(page, 'Fuel');
-      await capture('only-vehicle');
-      await press('Back');
-      await press('Add vehicle');
-      await capture('add');
+      await captureState('only-vehicle');
+      await pressControl('Back');
+      await pressControl('Add vehicle');
+      await captureState('add');
       await page.getByLabel('Odometer reading (optional)').fill('about 50k');
       await page.getByLabel('Engine size (optional)').fill('1600');
-      await press('Save');
-      await capture('invalid');
-      await press('Back');
-      await capture('unsaved-changes');
-      await press('Keep editing');
+      await pressControl('Save');
+      await captureState('invalid');
+      await pressControl('Back');
+      await captureState('unsaved-changes');
+      await pressControl('Keep editing');
       await page.getByLabel('Name', { exact: true }).fill(LONG_VEHICLE_NAME);
       await page.getByLabel('Odometer reading (optional)').fill('1,234,567');
       await page.getByLabel('Engine size (optional)').fill('3');
-      await press('Truck', 'radio');
-      await press('Save');
-      await press(/^Mercedes-Benz/);
-      await press('Delete vehicle');
-      await capture('delete');
+      await pressControl('Truck', 'radio');
+      await pressControl('Save');
+      await pressControl(/^Mercedes-Benz/);
+      await pressControl('Delete vehicle');
+      await captureState('delete');
     },
   },
 ];

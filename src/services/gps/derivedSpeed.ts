@@ -13,7 +13,7 @@ const MIN_STEP_MS = 900;
 const MIN_DISPLACEMENT_PER_ACCURACY = 1.5;
 const MIN_STRAIGHTNESS = 0.6;
 
-/** A step of this length is a jump, rather than an advance, when the other steps lead nowhere. */
+/** A step of this length is a jump, rather than an advance, when the other steps add almost no displacement. */
 const MIN_JUMP_M = 30;
 
 /** How far the speed may exceed the slower of the last two steps. One displaced position lengthens only one. */

@@ -8,7 +8,7 @@ export interface FixFilter {
   /** Returns the fixes that are now accepted, oldest first: usually `fix` alone, with its speed. */
   addFix: (fix: LocationFix) => AcceptedFix[];
   /** Returns the held fixes that are plausible, for a track that has no further fix. */
-  flush: () => AcceptedFix[];
+  flushFixes: () => AcceptedFix[];
 }
 
 function isValidFix(fix: LocationFix): boolean {
@@ -23,6 +23,6 @@ export function createFixFilter(): FixFilter {
   const speedFilter = createSpeedFilter();
   return {
     addFix: (fix) => (isValidFix(fix) ? positionFilter.addFix(fix).flatMap(speedFilter.addFix) : []),
-    flush: () => [...positionFilter.flush().flatMap(speedFilter.addFix), ...speedFilter.flush()],
+    flushFixes: () => [...positionFilter.flushFixes().flatMap(speedFilter.addFix), ...speedFilter.flushFixes()],
   };
 }

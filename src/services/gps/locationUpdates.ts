@@ -10,7 +10,7 @@ const RETRY_INTERVAL_MS = 10_000;
 
 export interface LocationUpdates {
   /** Starts and stops the two kinds of updates to match the current state. It never rejects. */
-  synchronize: () => Promise<void>;
+  synchronizeUpdates: () => Promise<void>;
 }
 
 /** `keep` leaves the updates as they are. */
@@ -39,7 +39,7 @@ function createActionRunner(
   let lastAction: UpdatesAction | null = null;
   let cancelRetry: CancelTimer | undefined;
 
-  function retry(): void {
+  function retryAction(): void {
     lastAction = null;
     requestRetry();
   }
@@ -52,7 +52,7 @@ function createActionRunner(
       if (action !== 'keep') await actions[action]();
     } catch (error) {
       reportError(error);
-      cancelRetry = clock.setTimer(retry, RETRY_INTERVAL_MS);
+      cancelRetry = clock.setTimer(retryAction, RETRY_INTERVAL_MS);
     }
   };
 }
@@ -64,7 +64,7 @@ export function createLocationUpdates(
 ): LocationUpdates {
   const { liveStore } = context;
   const mutex = new Mutex();
-  const requestRetry = (): void => void synchronize();
+  const requestRetry = (): void => void synchronizeUpdates();
   const runForegroundAction = createActionRunner(
     context,
     { start: () => source.startForegroundUpdates(), stop: () => source.stopForegroundUpdates() },
@@ -76,12 +76,12 @@ export function createLocationUpdates(
     requestRetry,
   );
 
-  function synchronize(): Promise<void> {
+  function synchronizeUpdates(): Promise<void> {
     return mutex.runExclusive(async () => {
       await runBackgroundAction(selectBackgroundAction(liveStore.getState(), needsBackgroundUpdates()));
       await runForegroundAction(selectForegroundAction(liveStore.getState()));
     });
   }
 
-  return { synchronize };
+  return { synchronizeUpdates };
 }

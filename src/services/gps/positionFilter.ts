@@ -25,7 +25,7 @@ export interface PositionFilter {
   /** Returns the fixes that `fix` makes trustworthy, oldest first. */
   addFix: (fix: LocationFix) => LocationFix[];
   /** Returns the unconfirmed fixes that are plausible, for a track that has no further fix. */
-  flush: () => LocationFix[];
+  flushFixes: () => LocationFix[];
 }
 
 function isReachable(from: LocationFix, to: LocationFix, speedKmh: number): boolean {
@@ -106,7 +106,7 @@ export function createPositionFilter(): PositionFilter {
 
   return {
     addFix,
-    flush() {
+    flushFixes() {
       const [first] = candidates;
       if (!first) return [];
       const isPlausible = lastFix ? isReachable(lastFix, first, lastSpeedKmh) : candidates.length > 1;

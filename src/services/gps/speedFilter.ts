@@ -28,7 +28,7 @@ export interface SpeedFilter {
   /** Returns `fix` with its speed. The first fixes are held until a speed is known, and then returned with it. */
   addFix: (fix: LocationFix) => AcceptedFix[];
   /** Returns the held fixes, for a track that has no further fix. */
-  flush: () => AcceptedFix[];
+  flushFixes: () => AcceptedFix[];
 }
 
 /** Android reports an unknown speed as 0, so the positions decide whether a reported standstill is one. */
@@ -85,7 +85,7 @@ export function createSpeedFilter(): SpeedFilter {
       heldFixes.push(fix);
       return lastSpeedKmh === null ? [] : releaseFixes(lastSpeedKmh);
     },
-    flush() {
+    flushFixes() {
       const [first, second] = heldFixes;
       return first && second ? releaseFixes(computeImpliedSpeedKmh(first, second)) : [];
     },

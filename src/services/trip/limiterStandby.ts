@@ -9,7 +9,7 @@ const STANDBY_DURATION_MS = 10 * MS_PER_MINUTE;
 /** The time for which an enabled limiter keeps location updates running in a hidden app. Movement renews it. */
 export interface LimiterStandby {
   addFix: (fix: AcceptedFix) => void;
-  renew: () => void;
+  renewStandby: () => void;
   isActive: () => boolean;
 }
 
@@ -17,7 +17,7 @@ export function createLimiterStandby(steadyClock: SteadyClock): LimiterStandby {
   let meter: DistanceMeter | null = null;
   let renewedAtMs = steadyClock.getTimeMs();
 
-  function renew(): void {
+  function renewStandby(): void {
     renewedAtMs = steadyClock.getTimeMs();
   }
 
@@ -26,9 +26,9 @@ export function createLimiterStandby(steadyClock: SteadyClock): LimiterStandby {
       // Distance decides, because a parked receiver reports speeds now and then.
       const step = measureStep(meter, fix);
       meter = step.meter;
-      if (step.distanceM > 0) renew();
+      if (step.distanceM > 0) renewStandby();
     },
-    renew,
+    renewStandby,
     isActive: () => steadyClock.getTimeMs() - renewedAtMs < STANDBY_DURATION_MS,
   };
 }

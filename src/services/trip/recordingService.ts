@@ -73,7 +73,7 @@ export function createRecordingService(
     recorder.advanceTime();
     scheduleTick();
     await writer.waitUntilIdle();
-    await locationUpdates.synchronize();
+    await locationUpdates.synchronizeUpdates();
   }
 
   function handleAcceptedFix(fix: AcceptedFix): void {
@@ -91,7 +91,7 @@ export function createRecordingService(
 
   function handleVisibilityChange(): void {
     const state = liveStore.getState();
-    limiterStandby.renew();
+    limiterStandby.renewStandby();
     if (!state.isAppVisible && !canReceiveFixes(state) && state.trip && state.trip.pauseReason !== 'manual') {
       wasHiddenUnrecorded = true;
       recorder.changeTrip(endSegment);
@@ -104,7 +104,7 @@ export function createRecordingService(
   }
 
   function subscribe(): Unsubscribe[] {
-    const handleStateChange = (): void => void locationUpdates.synchronize();
+    const handleStateChange = (): void => void locationUpdates.synchronizeUpdates();
     return [
       locationSource.subscribe(handleFixes),
       liveStore.subscribe((state) => state.isAppVisible, handleVisibilityChange),

@@ -59,7 +59,7 @@ export function createTrackProcessor(): TrackProcessor {
       return createPoints(filter.addFix(fix));
     },
     endSegment() {
-      const points = createPoints(filter.flush());
+      const points = createPoints(filter.flushFixes());
       filter = createFixFilter();
       meter = null;
       return points;

@@ -73,7 +73,7 @@ export function createTripRecorder(
   /** Resolves to the id of the trip, or to null when it was too short to keep. */
   async function finishUnattended(current: TripSession, end: TripSnapshot): Promise<string | null> {
     closeSession();
-    const result = await current.finish(end);
+    const result = await current.finishTrip(end);
     return result.status === 'discarded' ? null : current.getOpenTrip().trip.id;
   }
 
@@ -102,7 +102,7 @@ export function createTripRecorder(
     if (session && applyDeadlines(session, session.getTripTimeMs()) === 'remind') remindOfPause(session);
     const { tripNotice } = liveStore.getState();
     if (tripNotice?.kind === 'longPause' && !session?.getOpenTrip().pause) liveStore.setState({ tripNotice: null });
-    session?.refresh();
+    session?.refreshTrip();
   }
 
   function changeTrip(transition: TripTransition): void {
@@ -155,9 +155,9 @@ export function createTripRecorder(
     async stopTrip() {
       const current = closeByHand();
       if (!current) throw new Error('Cannot stop a trip: no trip is open.');
-      return current.finish(takeSnapshot(current.getOpenTrip(), current.getTripTimeMs()));
+      return current.finishTrip(takeSnapshot(current.getOpenTrip(), current.getTripTimeMs()));
     },
-    discardTrip: async () => closeByHand()?.discard(),
+    discardTrip: async () => closeByHand()?.discardTrip(),
     changeTrip,
     addFix(sampledFix) {
       // With timers frozen, a fix can be the first event after a deadline, and must not extend a trip that has ended.

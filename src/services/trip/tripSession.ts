@@ -27,9 +27,9 @@ export interface TripSession {
   /** `sampledFix` is dated by the steady clock. */
   addFix: (sampledFix: SampledFix) => void;
   /** Publishes the figures, and writes when a write is due. */
-  refresh: () => void;
-  finish: (end: TripSnapshot) => Promise<StopResult>;
-  discard: () => Promise<void>;
+  refreshTrip: () => void;
+  finishTrip: (end: TripSnapshot) => Promise<StopResult>;
+  discardTrip: () => Promise<void>;
 }
 
 export interface TripSessionOptions {
@@ -57,7 +57,7 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
     return points;
   }
 
-  function write(): void {
+  function writeProgress(): void {
     writtenAtMs = getTripTimeMs();
     writtenPointTimeMs = openTrip.atLastPoint.timeMs;
     const checkpoint = { openTrip, tripTimeMs: writtenAtMs, phoneTimeMs: clock.getTimeMs() };
@@ -65,15 +65,15 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
     void writer.writeChange({ kind: 'progress', trip, points: takePoints(), checkpoint });
   }
 
-  function refresh(): void {
+  function refreshTrip(): void {
     const timeMs = getTripTimeMs();
     const arePointsDue = unwrittenPoints.length > 0 && timeMs - writtenPointTimeMs >= POINT_WRITE_INTERVAL_MS;
-    if (arePointsDue || timeMs - writtenAtMs >= IDLE_WRITE_INTERVAL_MS) write();
+    if (arePointsDue || timeMs - writtenAtMs >= IDLE_WRITE_INTERVAL_MS) writeProgress();
     const trip = getCurrentTrip(openTrip, timeMs);
     if (!shallow(liveStore.getState().trip, trip)) liveStore.setState({ trip });
   }
 
-  async function discard(): Promise<void> {
+  async function discardTrip(): Promise<void> {
     await writer.writeChange({ kind: 'discard', trip: openTrip.trip, points: [] });
   }
 
@@ -83,23 +83,23 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
     setOpenTrip(nextOpenTrip) {
       if (nextOpenTrip === openTrip) return;
       openTrip = nextOpenTrip;
-      write();
+      writeProgress();
     },
     addFix({ fix, engineSample }) {
       const result = recordFix(openTrip, { fix: { ...fix, timeMs: getTripTimeMs(fix.timeMs) }, engineSample });
       openTrip = result.openTrip;
       if (result.point) unwrittenPoints.push(result.point);
     },
-    refresh,
-    async finish(end) {
+    refreshTrip,
+    async finishTrip(end) {
       const trip = getFinishedTrip(openTrip, end);
       if (trip.distanceM < MIN_TRIP_DISTANCE_M) {
-        await discard();
+        await discardTrip();
         return { status: 'discarded' };
       }
       const isWritten = await writer.writeChange({ kind: 'finish', trip, points: takePoints() });
       return isWritten ? { status: 'saved', tripId: trip.id } : { status: 'pending' };
     },
-    discard,
+    discardTrip,
   };
 }

@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { PAIRED_ADAPTER } from '../../../../dev/standins/fakeBluetoothSource';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import {
   createScriptedDependencies,
   PETROL_CAR_PIDS,
@@ -42,16 +42,16 @@ test('shows every reading, with consumption per hour at a standstill', async () 
 });
 
 test('shows consumption per distance while moving', async () => {
-  const { drive } = await renderWithAdapter();
-  await drive(60, 5);
+  const { driveAtSpeed } = await renderWithAdapter();
+  await driveAtSpeed(60, 5);
 
   expect(screen.getByLabelText('Consumption: 12.5 L/100')).toBeOnTheScreen();
 });
 
 test('shows the fuel that the open trip has used', async () => {
-  const { drive, services } = await renderWithAdapter();
+  const { driveAtSpeed, services } = await renderWithAdapter();
   await runInApp(services.recording.startTrip);
-  await drive(60, 50);
+  await driveAtSpeed(60, 50);
 
   expect(screen.getByLabelText('Fuel used: 0.1 L')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a failure replaces the readings, and stays during the retries', async () =
 
 test('the HUD shows RPM only while the adapter is live', async () => {
   const { services } = await renderWithAdapter();
-  await press('HUD');
+  await pressControl('HUD');
   expect(screen.getByLabelText('RPM: 1,726')).toBeOnTheScreen();
 
   await runInApp(services.obd.disconnectAdapter);
@@ -110,12 +110,12 @@ test('a new reading leaves the other tiles and the gauge unrendered', async () =
 
 test('a new reading renders nothing until the Dashboard is shown again', async () => {
   const { adapter, advanceTime, onRender } = await renderWithAdapter();
-  await press('Trips', 'tab');
+  await pressControl('Trips', 'tab');
   onRender.mockClear();
   adapter.pids = { ...PETROL_CAR_PIDS, '0C': '2EE0' };
   await advanceTime(500);
   expect(onRender).not.toHaveBeenCalled();
 
-  await press('Dashboard', 'tab');
+  await pressControl('Dashboard', 'tab');
   expect(screen.getByLabelText('RPM: 3,000 rpm')).toBeOnTheScreen();
 });

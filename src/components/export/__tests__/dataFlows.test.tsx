@@ -4,7 +4,7 @@ import { createNodeDependencies } from '../../../../dev/node/createNodeDependenc
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { createGpxDocument, createGpxTrack, createTextFile } from '../../../../dev/simulation/sampleGpx';
 import type { MemoryFile } from '../../../../dev/standins/memoryFiles';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { startTestServices } from '../../../../test/helpers/startTestServices';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
 import { createBackup, decodeText, listTrips } from '../../../services/export/__tests__/exportHelpers';
@@ -35,18 +35,18 @@ describe('sharing', () => {
     [/^CSV/, '2027-01-04 Morning drive.csv'],
   ])('the choice %s shares the trip as %s', async (choice, expectedName) => {
     const { dependencies } = await renderWithTrip();
-    await press('Trips', 'tab');
-    await press(/Morning drive/);
-    await press('Share trip');
-    await press(choice);
+    await pressControl('Trips', 'tab');
+    await pressControl(/Morning drive/);
+    await pressControl('Share trip');
+    await pressControl(choice);
     expect(dependencies.export.sharedFiles).toMatchObject([{ name: expectedName }]);
   });
 
   test('the mileage report covers the period selected on the Odometer screen', async () => {
     const { dependencies } = await renderWithTrip();
-    await press('Odometer', 'tab');
-    await press(/Month/, 'radio');
-    await press('Share mileage report');
+    await pressControl('Odometer', 'tab');
+    await pressControl(/Month/, 'radio');
+    await pressControl('Share mileage report');
     const [file] = dependencies.export.sharedFiles;
     expect(file.name).toBe('Waymeter mileage 2027-01-01 to 2027-01-31.csv');
     expect(decodeText(file)).toContain('Morning drive');
@@ -55,9 +55,9 @@ describe('sharing', () => {
 
 describe('backup', () => {
   async function startBackup() {
-    await press('Settings', 'tab');
-    await press(/^Back up/);
-    await press('Make backup');
+    await pressControl('Settings', 'tab');
+    await pressControl(/^Back up/);
+    await pressControl('Make backup');
   }
 
   test('shares one file named after the date', async () => {
@@ -76,7 +76,7 @@ describe('backup', () => {
     const { dependencies, resumeStep } = createSteppedDependencies();
     await renderWithTrip(dependencies);
     await startBackup();
-    await press('Cancel');
+    await pressControl('Cancel');
     await resumeStep();
     expect(screen.getByText('Cancelled. Nothing was changed.')).toBeOnTheScreen();
     expect(dependencies.export.sharedFiles).toEqual([]);
@@ -97,8 +97,8 @@ describe('backup', () => {
 describe('restore', () => {
   async function chooseBackup(app: Awaited<ReturnType<typeof renderApp>>, file?: MemoryFile) {
     app.dependencies.export.filesToPick.push(file ?? (await createSampleBackup()));
-    await press('Settings', 'tab');
-    await press(/^Restore a backup/);
+    await pressControl('Settings', 'tab');
+    await pressControl(/^Restore a backup/);
   }
 
   test('shows what the file holds before it changes anything', async () => {
@@ -111,11 +111,11 @@ describe('restore', () => {
 
   test('puts the trips in a log that was already on screen', async () => {
     const app = await renderApp();
-    await press('Trips', 'tab');
+    await pressControl('Trips', 'tab');
     await chooseBackup(app);
-    await press('Restore');
-    await press('Done');
-    await press('Trips', 'tab');
+    await pressControl('Restore');
+    await pressControl('Done');
+    await pressControl('Trips', 'tab');
     expect(screen.getByRole('button', { name: /Coast road/ })).toBeOnTheScreen();
   });
 
@@ -128,22 +128,22 @@ describe('restore', () => {
     async function chooseBackupWhileDriving() {
       const backup = await createSampleBackup();
       const app = await renderApp();
-      await press('Start trip');
-      await app.drive(60, 20);
+      await pressControl('Start trip');
+      await app.driveAtSpeed(60, 20);
       await chooseBackup(app, backup);
       return app;
     }
 
     test('saves the trip first when the user agrees to stop it', async () => {
       const app = await chooseBackupWhileDriving();
-      await press('Stop trip');
-      await press('Restore');
+      await pressControl('Stop trip');
+      await pressControl('Restore');
       expect(await listTrips(app)).toHaveLength(2);
     });
 
     test('ends when the user keeps recording', async () => {
       const { services } = await chooseBackupWhileDriving();
-      await press('Keep recording');
+      await pressControl('Keep recording');
       expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
       expect(services.liveStore.getState().trip).not.toBeNull();
     });
@@ -153,12 +153,12 @@ describe('restore', () => {
     const backup = await createSampleBackup();
     const { dependencies } = await renderApp({ isOnboarded: false });
     dependencies.export.filesToPick.push(backup);
-    await press('Allow location');
-    await press('Continue');
-    await press('Restore a backup');
-    await press('Restore');
+    await pressControl('Allow location');
+    await pressControl('Continue');
+    await pressControl('Restore a backup');
+    await pressControl('Restore');
     expect(screen.getByText('1 trip added. 1 vehicle added. Settings restored.')).toBeOnTheScreen();
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
   });
 });
@@ -169,29 +169,29 @@ describe('GPX import', () => {
       prepare: (services) => services.vehicles.addVehicle({ ...DEFAULT_VEHICLE, name: 'Van' }),
     });
     app.dependencies.export.filesToPick.push(...files);
-    await press('Settings', 'tab');
-    await press(/^Import GPX files/);
+    await pressControl('Settings', 'tab');
+    await pressControl(/^Import GPX files/);
     return app;
   }
 
   test('adds the trips to the chosen vehicle', async () => {
     const app = await openImportDialog([GPX_FILE]);
-    await press('Van', 'radio');
-    await press('Choose files');
+    await pressControl('Van', 'radio');
+    await pressControl('Choose files');
     expect(screen.getByLabelText('Trips added: 1')).toBeOnTheScreen();
     expect(await listTrips(app)).toMatchObject([{ vehicleId: app.services.liveStore.getState().vehicles[1].id }]);
   });
 
   test('names each refused file and its cause', async () => {
     await openImportDialog([createTextFile('plan.gpx', createGpxDocument('<rte/>'))]);
-    await press('Choose files');
+    await pressControl('Choose files');
     expect(screen.getByText('plan.gpx')).toBeOnTheScreen();
     expect(screen.getByText('The file has a planned route, but no recorded track.')).toBeOnTheScreen();
   });
 
   test('shows no result when the picker is cancelled', async () => {
     await openImportDialog([]);
-    await press('Choose files');
+    await pressControl('Choose files');
     expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeBluetoothState } from '../../../../dev/standins/fakeBluetoothSource';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { createScriptedDependencies, type ScriptedAdapterOptions } from '../../../../test/helpers/scriptedAdapter';
 
 async function openAdapterScreen(options: ScriptedAdapterOptions & { bluetooth?: Partial<FakeBluetoothState> } = {}) {
@@ -9,13 +9,13 @@ async function openAdapterScreen(options: ScriptedAdapterOptions & { bluetooth?:
   const bluetoothStore = dependencies.obd.bluetooth.store;
   bluetoothStore.setState(options.bluetooth ?? {});
   const app = await renderApp({ dependencies });
-  await press(/^Connect adapter/);
+  await pressControl(/^Connect adapter/);
   return { ...app, adapter, bluetoothStore };
 }
 
 async function connectPairedAdapter(options: ScriptedAdapterOptions = {}) {
   const app = await openAdapterScreen(options);
-  await press(/^OBDII/);
+  await pressControl(/^OBDII/);
   await app.advanceTime(3000);
   return app;
 }
@@ -33,13 +33,13 @@ describe('Bluetooth tab', () => {
     await advanceTime(12_000);
     expect(bluetoothStore.getState().isScanning).toBe(false);
 
-    await press('Search again');
+    await pressControl('Search again');
     expect(bluetoothStore.getState().isScanning).toBe(true);
   });
 
   test('leaving the screen stops the scan', async () => {
     const { bluetoothStore } = await openAdapterScreen();
-    await press('Back');
+    await pressControl('Back');
 
     expect(bluetoothStore.getState().isScanning).toBe(false);
   });
@@ -48,13 +48,13 @@ describe('Bluetooth tab', () => {
     await openAdapterScreen({ bluetooth: { status: 'requestable' } });
     expect(screen.queryByText('OBDII')).toBeNull();
 
-    await press('Allow Bluetooth');
+    await pressControl('Allow Bluetooth');
     expect(screen.getByText('OBDII')).toBeOnTheScreen();
   });
 
   test('a denied permission disables the tab and says why', async () => {
     await openAdapterScreen({ bluetooth: { status: 'requestable', promptAnswer: 'denied' } });
-    await press('Allow Bluetooth');
+    await pressControl('Allow Bluetooth');
 
     expect(screen.getByRole('radio', { name: 'Bluetooth' })).toBeDisabled();
     expect(screen.getByText('Bluetooth not allowed')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('Bluetooth tab', () => {
 
   test('a denied permission leads to the app’s settings', async () => {
     const { dependencies } = await openAdapterScreen({ bluetooth: { status: 'denied' } });
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(dependencies.permissionSource.openedSettings).toEqual(['app']);
   });
@@ -79,15 +79,15 @@ describe('Bluetooth tab', () => {
 
 describe('Wi-Fi tab', () => {
   async function submitAddress(host: string, port: string) {
-    await press('Wi-Fi', 'radio');
+    await pressControl('Wi-Fi', 'radio');
     fireEvent.changeText(screen.getByLabelText('Host'), host);
     fireEvent.changeText(screen.getByLabelText('Port'), port);
-    await press('Connect over Wi-Fi');
+    await pressControl('Connect over Wi-Fi');
   }
 
   test('starts with the usual address', async () => {
     await openAdapterScreen();
-    await press('Wi-Fi', 'radio');
+    await pressControl('Wi-Fi', 'radio');
 
     expect(screen.getByLabelText('Host')).toHaveDisplayValue('192.168.0.10');
     expect(screen.getByLabelText('Port')).toHaveDisplayValue('35000');
@@ -136,7 +136,7 @@ describe('connection', () => {
   test('"Try now" does not wait for the next automatic attempt', async () => {
     const { adapter, advanceTime } = await connectPairedAdapter({ openResult: 'rejects' });
     adapter.openResult = undefined;
-    await press('Try now');
+    await pressControl('Try now');
     await advanceTime(2000);
 
     expect(screen.getByText('Live')).toBeOnTheScreen();
@@ -144,10 +144,10 @@ describe('connection', () => {
 
   test('a disconnected adapter can be connected again', async () => {
     const { advanceTime } = await connectPairedAdapter();
-    await press('Disconnect');
+    await pressControl('Disconnect');
     expect(screen.getByText('Disconnected')).toBeOnTheScreen();
 
-    await press('Connect');
+    await pressControl('Connect');
     await advanceTime(2000);
     expect(screen.getByText('Live')).toBeOnTheScreen();
   });
@@ -157,8 +157,8 @@ describe('connection', () => {
     ['Cancel', 'Live'],
   ])('answering %j to the forget prompt shows %j', async (answer, expectedTitle) => {
     await connectPairedAdapter();
-    await press('Forget this adapter');
-    await press(answer);
+    await pressControl('Forget this adapter');
+    await pressControl(answer);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
@@ -166,7 +166,7 @@ describe('connection', () => {
 
 test('the guide opens from Help', async () => {
   await openAdapterScreen();
-  await press(/^How to connect/);
+  await pressControl(/^How to connect/);
 
   expect(screen.getByText('1. Plug in the adapter')).toBeOnTheScreen();
 });

@@ -4,30 +4,30 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { createFaultyConnection } from '../../../../dev/standins/faultyConnection';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 
 jest.mock('expo-keep-awake');
 
 async function renderRecordingTrip(dependencies = createNodeDependencies()) {
   const app = await renderApp({ dependencies });
-  await app.drive(60, 3);
-  await press('Start trip');
-  await app.drive(60, 30);
+  await app.driveAtSpeed(60, 3);
+  await pressControl('Start trip');
+  await app.driveAtSpeed(60, 30);
   return app;
 }
 
 describe('the gauge', () => {
   it('shows the speed and the accuracy', async () => {
-    const { drive } = await renderApp();
-    await drive(87, 3);
+    const { driveAtSpeed } = await renderApp();
+    await driveAtSpeed(87, 3);
 
     expect(screen.getByLabelText('Speed: 87 km/h')).toBeOnTheScreen();
     expect(screen.getByLabelText('GPS: ±5 m')).toBeOnTheScreen();
   });
 
   it('shows a dash and "Searching" after 5 s without a fix', async () => {
-    const { advanceTime, drive } = await renderApp();
-    await drive(87, 3);
+    const { advanceTime, driveAtSpeed } = await renderApp();
+    await driveAtSpeed(87, 3);
     await advanceTime(5000);
 
     expect(screen.getByLabelText('Speed: not available')).toHaveTextContent('—');
@@ -35,9 +35,9 @@ describe('the gauge', () => {
   });
 
   it('reports a weak signal while fixes are too inaccurate', async () => {
-    const { drive } = await renderApp();
-    await drive(87, 3);
-    await drive(87, 6, { overrides: { accuracyM: 80 } });
+    const { driveAtSpeed } = await renderApp();
+    await driveAtSpeed(87, 3);
+    await driveAtSpeed(87, 6, { overrides: { accuracyM: 80 } });
 
     expect(screen.getByLabelText('GPS: Weak signal')).toBeOnTheScreen();
   });
@@ -49,10 +49,10 @@ describe('the gauge', () => {
   });
 
   it('is current again when the Dashboard returns from another tab', async () => {
-    const { drive } = await renderApp();
-    await press('Trips', 'tab');
-    await drive(42, 3);
-    await press('Dashboard', 'tab');
+    const { driveAtSpeed } = await renderApp();
+    await pressControl('Trips', 'tab');
+    await driveAtSpeed(42, 3);
+    await pressControl('Dashboard', 'tab');
 
     expect(screen.getByLabelText('Speed: 42 km/h')).toBeOnTheScreen();
   });
@@ -68,9 +68,9 @@ describe('the trip card', () => {
   });
 
   it('stays paused while driving after Pause', async () => {
-    const { drive } = await renderRecordingTrip();
-    await press('Pause trip');
-    await drive(60, 30);
+    const { driveAtSpeed } = await renderRecordingTrip();
+    await pressControl('Pause trip');
+    await driveAtSpeed(60, 30);
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance: 0.5 km')).toBeOnTheScreen();
@@ -78,15 +78,15 @@ describe('the trip card', () => {
 
   it('records again after Resume', async () => {
     await renderRecordingTrip();
-    await press('Pause trip');
-    await press('Resume trip');
+    await pressControl('Pause trip');
+    await pressControl('Resume trip');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
 
   it('shows an automatic pause', async () => {
-    const { drive } = await renderRecordingTrip();
-    await drive(0, 610);
+    const { driveAtSpeed } = await renderRecordingTrip();
+    await driveAtSpeed(0, 610);
 
     expect(screen.getByText('Paused until you move')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ it('keeps the screen awake only once a trip records', async () => {
   await renderApp();
   expect(useKeepAwake).not.toHaveBeenCalled();
 
-  await press('Start trip');
+  await pressControl('Start trip');
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
@@ -112,23 +112,23 @@ describe('while writes fail', () => {
     dependencies.reportError = jest.fn();
     const app = await renderRecordingTrip(dependencies);
     disk.isFull = true;
-    await app.drive(60, 10);
+    await app.driveAtSpeed(60, 10);
     return { ...app, disk };
   }
 
   it('shows a banner until writing works again', async () => {
-    const { disk, drive } = await renderTripOnFullDisk();
+    const { disk, driveAtSpeed } = await renderTripOnFullDisk();
     expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
 
     disk.isFull = false;
-    await drive(60, 10);
+    await driveAtSpeed(60, 10);
     expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
   });
 
   it('returns to the banner after Stop on another tab', async () => {
     await renderTripOnFullDisk();
-    await press('Trips', 'tab');
-    await press('Stop trip');
+    await pressControl('Trips', 'tab');
+    await pressControl('Stop trip');
 
     expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
   });
@@ -148,9 +148,9 @@ describe('without background permission', () => {
   });
 
   it('warns on return', async () => {
-    const { dependencies, drive } = await renderForegroundOnlyTrip();
+    const { dependencies, driveAtSpeed } = await renderForegroundOnlyTrip();
     await runInApp(() => dependencies.appVisibility.setVisible(false));
-    await drive(60, 60);
+    await driveAtSpeed(60, 60);
     await runInApp(() => dependencies.appVisibility.setVisible(true));
 
     expect(screen.getByText('Your trip has a gap')).toBeOnTheScreen();
@@ -158,8 +158,8 @@ describe('without background permission', () => {
 
   it('removes the warning once the permission is granted from it', async () => {
     await renderForegroundOnlyTrip();
-    await press('Allow in background');
-    await press('Allow in background');
+    await pressControl('Allow in background');
+    await pressControl('Allow in background');
 
     expect(screen.queryByText('Keep Waymeter open to record')).not.toBeOnTheScreen();
   });
@@ -169,13 +169,13 @@ describe('switching the vehicle during a trip', () => {
   async function selectSecondVehicle() {
     const { services } = await renderRecordingTrip();
     await runInApp(() => services.vehicles.addVehicle({ ...DEFAULT_VEHICLE, name: 'Van' }));
-    await press('Vehicle: Golf');
-    await press(/^Van/, 'radio');
+    await pressControl('Vehicle: Golf');
+    await pressControl(/^Van/, 'radio');
   }
 
   it('switches after the trip is stopped', async () => {
     await selectSecondVehicle();
-    await press('Stop trip');
+    await pressControl('Stop trip');
 
     expect(screen.getByRole('button', { name: 'Vehicle: Van' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
@@ -183,7 +183,7 @@ describe('switching the vehicle during a trip', () => {
 
   it('changes nothing when the user keeps recording', async () => {
     await selectSecondVehicle();
-    await press('Keep recording');
+    await pressControl('Keep recording');
 
     expect(screen.getByRole('button', { name: 'Vehicle: Golf' })).toBeOnTheScreen();
     expect(screen.getByText('Recording')).toBeOnTheScreen();

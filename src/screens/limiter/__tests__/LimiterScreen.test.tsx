@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { createFaultyConnection } from '../../../../dev/standins/faultyConnection';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 
 const getLimitField = () => screen.getByLabelText(/^Speed limit in/);
 
 async function openLimiter(dependencies = createNodeDependencies()) {
   const app = await renderApp({ dependencies });
-  await press('Limiter off');
+  await pressControl('Limiter off');
   return { ...app, getThresholdKmh: () => app.services.liveStore.getState().limiterConfig?.thresholdKmh };
 }
 
@@ -23,9 +23,9 @@ it('reads back a limit typed as 65 mph', async () => {
 });
 
 it('saves a typed limit after a pause, but not the digits typed before it', async () => {
-  const { dependencies, drive, getThresholdKmh } = await openLimiter();
-  await press('Warn me over the limit', 'switch');
-  await drive(90, 3);
+  const { dependencies, driveAtSpeed, getThresholdKmh } = await openLimiter();
+  await pressControl('Warn me over the limit', 'switch');
+  await driveAtSpeed(90, 3);
   fireEvent.changeText(getLimitField(), '11');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await runInApp(() => fireEvent.changeText(getLimitField(), '110'));
@@ -45,17 +45,17 @@ it('explains an invalid limit and keeps the saved one', async () => {
 
 it('steps the limit', async () => {
   const { getThresholdKmh } = await openLimiter();
-  await press('Raise the limit');
-  await press('Raise the limit');
-  await press('Lower the limit');
+  await pressControl('Raise the limit');
+  await pressControl('Raise the limit');
+  await pressControl('Lower the limit');
 
   expect(getThresholdKmh()).toBe(105);
 });
 
 it('plays the selected alert as a test, also while the limiter is off', async () => {
   const { dependencies } = await openLimiter();
-  await press(/^Vibration/, 'radio');
-  await press('Test alert');
+  await pressControl(/^Vibration/, 'radio');
+  await pressControl('Test alert');
 
   expect(dependencies.limiter.alertPlayer.alerts).toEqual(['vibration']);
 });
@@ -64,7 +64,7 @@ it('says so when the test alert cannot play', async () => {
   const dependencies = { ...createNodeDependencies(), reportError: jest.fn() };
   dependencies.limiter.alertPlayer.playSound = () => Promise.reject(new Error('The audio session is in use.'));
   await openLimiter(dependencies);
-  await press('Test alert');
+  await pressControl('Test alert');
 
   expect(screen.getByText(/^The alert couldn’t play/)).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ it('reports a failed save and shows the saved state', async () => {
     openConnection: async () => createFaultyConnection(await openConnection(), () => isDiskFull),
   });
   isDiskFull = true;
-  await press('Warn me over the limit', 'switch');
+  await pressControl('Warn me over the limit', 'switch');
 
   expect(screen.getByText(/^That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Warn me over the limit' })).not.toBeChecked();
@@ -90,10 +90,10 @@ it('offers background location, then notifications, once the limiter is on', asy
   await openLimiter(dependencies);
   expect(screen.queryByText('No alerts while the app is hidden')).toBeNull();
 
-  await press('Warn me over the limit', 'switch');
-  await press('Allow in background');
-  await press('Allow in background');
-  await press('Allow notifications');
+  await pressControl('Warn me over the limit', 'switch');
+  await pressControl('Allow in background');
+  await pressControl('Allow in background');
+  await pressControl('Allow notifications');
 
   expect(dependencies.permissionSource.store.getState()).toMatchObject({
     backgroundLocation: 'granted',

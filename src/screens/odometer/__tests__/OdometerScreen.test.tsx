@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
 import type { Trip } from '../../../database/entities';
 
@@ -12,7 +12,7 @@ async function openOdometer(trips: Partial<Trip>[] = []) {
       for (const trip of trips) await insertFinishedTrip(services, trip);
     },
   });
-  await press('Odometer', 'tab');
+  await pressControl('Odometer', 'tab');
   return app;
 }
 
@@ -28,10 +28,10 @@ test('shows the driving time and the average speed over it', async () => {
 test('the arrows move one period back and forth', async () => {
   await openOdometer([{ startedAtMs: Date.UTC(2026, 11, 30), distanceM: 7000 }]);
 
-  await press('Previous week');
+  await pressControl('Previous week');
   expect(getTotalLabel()).toBe('Total distance: 7.0 km');
 
-  await press('Next week');
+  await pressControl('Next week');
   expect(screen.getByText('4 to 10 January')).toBeOnTheScreen();
 });
 
@@ -43,21 +43,21 @@ test('a future period cannot be opened', async () => {
 
 test('a trip dated tomorrow in another time zone can be reached', async () => {
   await openOdometer([{ startedAtMs: Date.UTC(2027, 0, 4, 12), utcOffsetMinutes: 13 * 60 }]);
-  await press('Day', 'radio');
+  await pressControl('Day', 'radio');
 
-  await press('Next day');
+  await pressControl('Next day');
 
   expect(getTotalLabel()).toBe('Total distance: 10.0 km');
 });
 
 test('tapping bars leads from a year down to a day', async () => {
   await openOdometer([{ startedAtMs: Date.UTC(2026, 5, 17, 9) }]);
-  await press('Year', 'radio');
-  await press('Previous year');
+  await pressControl('Year', 'radio');
+  await pressControl('Previous year');
 
-  await press('June 2026: 10.0 km');
-  await press('15 to 21 June 2026: 10.0 km');
-  await press(/17 June 2026: 10.0 km/);
+  await pressControl('June 2026: 10.0 km');
+  await pressControl('15 to 21 June 2026: 10.0 km');
+  await pressControl(/17 June 2026: 10.0 km/);
 
   expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
   expect(screen.getByLabelText('08:00 to 12:00: 10.0 km')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('the vehicle filter limits the total to one vehicle', async () => {
     await insertFinishedTrip(services, { vehicleId, distanceM: 4000 });
   });
 
-  await press('Van', 'radio');
+  await pressControl('Van', 'radio');
 
   expect(getTotalLabel()).toBe('Total distance: 4.0 km');
 });

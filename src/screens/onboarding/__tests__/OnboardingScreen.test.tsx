@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { FIRST_LAUNCH_PERMISSIONS } from '../../../../dev/standins/fakePermissionSource';
-import { press, renderApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp } from '../../../../test/helpers/renderApp';
 
 function renderFirstLaunch(regionCode = 'IE') {
   const dependencies = createNodeDependencies();
@@ -13,14 +13,14 @@ function renderFirstLaunch(regionCode = 'IE') {
 
 async function renderVehicleStep() {
   const app = await renderFirstLaunch();
-  await press('Not now');
-  await press('Continue');
+  await pressControl('Not now');
+  await pressControl('Continue');
   return app;
 }
 
 it('explains background location before it asks for it', async () => {
   const { dependencies } = await renderFirstLaunch();
-  await press('Allow location');
+  await pressControl('Allow location');
 
   expect(screen.getByText('Keep recording when the screen is off')).toBeOnTheScreen();
   expect(dependencies.permissionSource.store.getState()).toMatchObject({
@@ -31,15 +31,15 @@ it('explains background location before it asks for it', async () => {
 
 it('requests background location when the explanation is accepted', async () => {
   const { dependencies } = await renderFirstLaunch();
-  await press('Allow location');
-  await press('Allow in background');
+  await pressControl('Allow location');
+  await pressControl('Allow in background');
 
   expect(dependencies.permissionSource.store.getState().backgroundLocation).toBe('granted');
 });
 
 it('preselects the unit of the region', async () => {
   await renderFirstLaunch('US');
-  await press('Not now');
+  await pressControl('Not now');
 
   expect(screen.getByRole('radio', { name: /Miles per hour/ })).toBeChecked();
 });
@@ -47,7 +47,7 @@ it('preselects the unit of the region', async () => {
 it('refuses a blank vehicle name', async () => {
   const { services } = await renderVehicleStep();
   fireEvent.changeText(screen.getByLabelText('Name'), '   ');
-  await press('Go to dashboard');
+  await pressControl('Go to dashboard');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/name/i);
   expect(services.liveStore.getState().vehicles).toEqual([]);
@@ -56,8 +56,8 @@ it('refuses a blank vehicle name', async () => {
 it('keeps the typed name after going back', async () => {
   await renderVehicleStep();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Golf');
-  await press('Back');
-  await press('Continue');
+  await pressControl('Back');
+  await pressControl('Continue');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Golf');
 });
@@ -65,8 +65,8 @@ it('keeps the typed name after going back', async () => {
 it('opens the Dashboard of a boat without the engine panel', async () => {
   await renderVehicleStep();
   fireEvent.changeText(screen.getByLabelText('Name'), ' Marguerite ');
-  await press('Boat', 'radio');
-  await press('Go to dashboard');
+  await pressControl('Boat', 'radio');
+  await pressControl('Go to dashboard');
 
   expect(screen.getByRole('button', { name: 'Vehicle: Marguerite' })).toBeOnTheScreen();
   expect(screen.queryByText('Connect adapter')).not.toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { version } from '../../../../package.json';
-import { press, renderApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp } from '../../../../test/helpers/renderApp';
 import type { PermissionState } from '../../../services/permissions/permissionSource';
 import { THEMES } from '../../../theme/themes';
 
@@ -10,7 +10,7 @@ async function openSettings(permissions: Partial<PermissionState> = {}) {
   const dependencies = createNodeDependencies();
   dependencies.permissionSource.store.setState(permissions);
   const app = await renderApp({ dependencies });
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   return { ...app, permissionSource: dependencies.permissionSource };
 }
 
@@ -22,7 +22,7 @@ it.each([
   [/^Show RPM/, 'switch', { showsHudRpm: false }],
 ])('saves the choice of %s', async (name, role, expectedSettings) => {
   const { dependencies } = await openSettings();
-  await press(name, role);
+  await pressControl(name, role);
 
   const storedSettings = JSON.parse((await dependencies.settingsStorage.getItem('waymeter.settings'))!);
   expect(storedSettings.state).toMatchObject(expectedSettings);
@@ -30,16 +30,16 @@ it.each([
 
 it('restyles the screen when a theme is chosen', async () => {
   await openSettings();
-  await press('Light', 'radio');
+  await pressControl('Light', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: THEMES.light.colors.text });
 });
 
 it('drops less accurate fixes after the accuracy filter is tightened', async () => {
-  const { drive, services } = await openSettings();
-  await press(/^Accuracy filter/);
-  await press(/^10 m/, 'radio');
-  await drive(60, 5, { overrides: { accuracyM: 15 } });
+  const { driveAtSpeed, services } = await openSettings();
+  await pressControl(/^Accuracy filter/);
+  await pressControl(/^10 m/, 'radio');
+  await driveAtSpeed(60, 5, { overrides: { accuracyM: 15 } });
 
   expect(screen.getByText('Ignore positions worse than 10 m')).toBeOnTheScreen();
   expect(services.liveStore.getState()).toMatchObject({ gpsFix: 'weak', speedKmh: null });
@@ -47,14 +47,14 @@ it('drops less accurate fixes after the accuracy filter is tightened', async () 
 
 it('warns that auto-start needs the open app without background location', async () => {
   await openSettings({ backgroundLocation: 'denied' });
-  await press(/^Start trips automatically/, 'switch');
+  await pressControl(/^Start trips automatically/, 'switch');
 
   expect(screen.getByText('Only while the app is open')).toBeOnTheScreen();
 });
 
 it('shows the version under About', async () => {
   await openSettings();
-  await press('About Waymeter');
+  await pressControl('About Waymeter');
 
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ describe('permissions', () => {
     [{ notifications: 'denied' }, /^Notifications/, 'app'],
   ] as const)('opens the system settings for %j', async (permissions, rowName, expectedSettings) => {
     const { permissionSource } = await openSettings(permissions);
-    await press(rowName);
+    await pressControl(rowName);
 
     expect(permissionSource.openedSettings).toEqual([expectedSettings]);
   });
@@ -77,7 +77,7 @@ describe('permissions', () => {
     ['notifications', /^Notifications, Needed/],
   ] as const)('prompts for %s and updates the row', async (name, rowName) => {
     const { permissionSource } = await openSettings({ [name]: 'requestable' });
-    await press(rowName);
+    await pressControl(rowName);
 
     expect(permissionSource.store.getState()[name]).toBe('granted');
     expect(screen.queryByRole('button', { name: rowName })).toBeNull();
@@ -85,10 +85,10 @@ describe('permissions', () => {
 
   it('explains background location before the system prompt', async () => {
     const { permissionSource } = await openSettings({ backgroundLocation: 'requestable' });
-    await press(/^Location in the background/);
+    await pressControl(/^Location in the background/);
     expect(permissionSource.store.getState().backgroundLocation).toBe('requestable');
 
-    await press('Allow in background');
+    await pressControl('Allow in background');
     expect(permissionSource.store.getState().backgroundLocation).toBe('granted');
   });
 });
@@ -97,9 +97,9 @@ it('says so when a setting cannot be saved', async () => {
   const dependencies = createNodeDependencies();
   dependencies.reportError = jest.fn();
   await renderApp({ dependencies });
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   dependencies.settingsStorage.setItem = () => Promise.reject(new Error('The disk is full.'));
-  await press('knots', 'radio');
+  await pressControl('knots', 'radio');
 
   expect(screen.getByText(/This setting couldn’t be saved/)).toBeOnTheScreen();
 });

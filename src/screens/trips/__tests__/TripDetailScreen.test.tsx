@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { getGraphLabels, openTrip, scrubTo } from '../../../../test/helpers/historyScreens';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { insertTripWithPoints } from '../../../../test/helpers/tripFixtures';
 import * as graphGeometry from '../../../components/charts/graphGeometry';
 import type { MapProvider } from '../../../components/map/mapProvider';
@@ -50,7 +50,7 @@ test('a trip with engine data has four graphs, each with a text summary', async 
 test('on the distance axis, the cursor reads out the distance', async () => {
   await openDetail();
 
-  await press('Distance', 'radio');
+  await pressControl('Distance', 'radio');
   await scrubTo(0.5);
 
   expect(screen.getByText('60 km/h at 5.0 km')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ test('on the distance axis, the cursor reads out the distance', async () => {
 test('at a standstill the cursor reads the fuel rate', async () => {
   const idleValues = { speedKmh: 0, rpm: 800, consumptionLph: 0.7 };
   await openDetail({ getValues: (index) => (index < 100 ? idleValues : ENGINE_VALUES) });
-  await press('Compare', 'switch');
+  await pressControl('Compare', 'switch');
 
   await scrubTo(0);
 
@@ -69,7 +69,7 @@ test('at a standstill the cursor reads the fuel rate', async () => {
 test('scrubbing builds no path', async () => {
   const builders = [jest.spyOn(graphGeometry, 'buildLinePaths'), jest.spyOn(routeGeometry, 'buildRoutePath')];
   await openDetail({ getValues: () => ENGINE_VALUES });
-  await press('Compare', 'switch');
+  await pressControl('Compare', 'switch');
   const getCallCounts = () => builders.map((builder) => builder.mock.calls.length);
   const callCounts = getCallCounts();
 
@@ -84,11 +84,11 @@ test('scrubbing builds no path', async () => {
 test('a screen reader steps the cursor along a graph', async () => {
   await openDetail({ getValues: (index) => ({ speedKmh: index }) });
   const getGraph = () => screen.getByRole('slider', { name: /^Speed/ });
-  const step = () =>
+  const stepCursor = () =>
     runInApp(() => fireEvent(getGraph(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }));
 
-  await step();
-  await step();
+  await stepCursor();
+  await stepCursor();
 
   expect(getGraph()).toHaveAccessibilityValue({ text: '31 km/h at 07:00' });
 });
@@ -111,9 +111,9 @@ test('a trip without points still shows its summary', async () => {
 test('deleting from the menu returns to the log', async () => {
   await openDetail();
 
-  await press('More actions');
-  await press('Delete trip');
-  await press('Delete');
+  await pressControl('More actions');
+  await pressControl('Delete trip');
+  await pressControl('Delete');
 
   expect(screen.getByText('No trips yet — start one from the dashboard.')).toBeOnTheScreen();
 });

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { openTrip } from '../../../../test/helpers/historyScreens';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
 
 async function openForm(dependencies = createNodeDependencies()) {
   const app = await renderApp({ dependencies, prepare: insertFinishedTrip });
   await openTrip('Morning drive');
-  await press(/^Purpose and note/);
+  await pressControl(/^Purpose and note/);
   return app;
 }
 
@@ -19,8 +19,8 @@ test('a new title is trimmed and appears in the log', async () => {
   await openForm();
 
   await typeText('Title', "  Mum's birthday ");
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: /^Mum's birthday, 07:00/ })).toBeOnTheScreen();
 });
@@ -28,9 +28,9 @@ test('a new title is trimmed and appears in the log', async () => {
 test('the purpose and note appear in Trip detail', async () => {
   await openForm();
 
-  await press('Business', 'radio');
+  await pressControl('Business', 'radio');
   await typeText('Note', 'Client visit');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Business, Client visit' })).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test.each([
   await openForm();
 
   await typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
@@ -52,8 +52,8 @@ test('leaving with unsaved text asks first', async () => {
   await openForm();
   await typeText('Note', 'Draft');
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('a failed save is reported and keeps the text', async () => {
     transaction.execute("CREATE TRIGGER diskFull BEFORE UPDATE ON trips BEGIN SELECT RAISE(FAIL, 'disk full'); END"),
   );
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Draft')).toBeOnTheScreen();
@@ -75,8 +75,8 @@ test("Trip detail's menu opens the form", async () => {
   await renderApp({ prepare: insertFinishedTrip });
   await openTrip('Morning drive');
 
-  await press('More actions');
-  await press('Rename or add a note');
+  await pressControl('More actions');
+  await pressControl('Rename or add a note');
 
   expect(screen.getByDisplayValue('Morning drive')).toBeOnTheScreen();
 });

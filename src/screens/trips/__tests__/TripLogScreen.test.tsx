@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createNodeDependencies } from '../../../../dev/node/createNodeDependencies';
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
 import { swipeTrip } from '../../../../test/helpers/historyScreens';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
 import type { Trip } from '../../../database/entities';
 import { TRIP_LOG_PAGE_SIZE } from '../../../services/history/tripLog';
@@ -15,7 +15,7 @@ async function openLog(trips: Partial<Trip>[], dependencies = createNodeDependen
       for (const trip of trips) await insertFinishedTrip(services, trip);
     },
   });
-  await press('Trips', 'tab');
+  await pressControl('Trips', 'tab');
   return app;
 }
 
@@ -66,7 +66,7 @@ test('the end of the list loads the next page', async () => {
 test('the Unassigned filter lists only trips without a vehicle', async () => {
   await openLog([{ title: 'Kept', vehicleId: null }, { title: 'Commute' }]);
 
-  await press('Unassigned', 'radio');
+  await pressControl('Unassigned', 'radio');
 
   expect(screen.getByText('Kept')).toBeOnTheScreen();
   expect(screen.queryByText('Commute')).toBeNull();
@@ -75,7 +75,7 @@ test('the Unassigned filter lists only trips without a vehicle', async () => {
 test('deleting the filtered vehicle shows all trips again', async () => {
   const { services } = await openLog([{}]);
   await runInApp(() => services.vehicles.addVehicle({ ...DEFAULT_VEHICLE, name: 'Van' }));
-  await press('Van', 'radio');
+  await pressControl('Van', 'radio');
   expect(screen.getByText('No trips match this filter')).toBeOnTheScreen();
 
   await runInApp(() => services.vehicles.deleteVehicle(services.liveStore.getState().vehicles[1].id, 'keep'));
@@ -89,12 +89,12 @@ test('the purpose filter hides other trips until it is removed', async () => {
     { title: 'Beach', purpose: 'private' },
   ]);
 
-  await press('Filter by purpose');
-  await press('Business', 'radio');
+  await pressControl('Filter by purpose');
+  await pressControl('Business', 'radio');
   expect(screen.getByText('Client')).toBeOnTheScreen();
   expect(screen.queryByText('Beach')).toBeNull();
 
-  await press('Remove the purpose filter');
+  await pressControl('Remove the purpose filter');
   expect(screen.getByText('Beach')).toBeOnTheScreen();
 });
 
@@ -102,7 +102,7 @@ test('deleting the last trip by its accessibility action shows the empty log', a
   await openLog([{}]);
 
   await requestDeletion();
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText('No trips yet — start one from the dashboard.')).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ test('a cancelled deletion keeps the trip', async () => {
   await openLog([{}]);
 
   await requestDeletion();
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(getRow()).toBeOnTheScreen();
 });
@@ -132,10 +132,10 @@ test('a log that failed to load can be retried', async () => {
   const renameTable = (from: string, to: string) =>
     services.database.write((transaction) => transaction.execute(`ALTER TABLE ${from} RENAME TO ${to}`));
   await renameTable('trips', 'unreadable');
-  await press('Trips', 'tab');
+  await pressControl('Trips', 'tab');
 
   await renameTable('unreadable', 'trips');
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(getRow()).toBeOnTheScreen();
 });

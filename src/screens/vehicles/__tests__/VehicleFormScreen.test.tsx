@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_VEHICLE } from '../../../../dev/node/defaultVehicle';
-import { press, renderApp, runInApp } from '../../../../test/helpers/renderApp';
+import { pressControl, renderApp, runInApp } from '../../../../test/helpers/renderApp';
 import { insertFinishedTrip } from '../../../../test/helpers/tripFixtures';
 import { getTrip } from '../../../database/tripRepository';
 
@@ -10,8 +10,8 @@ const typeText = (label: string, text: string) =>
 
 async function openForm(rowName: string | RegExp, options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await press('Settings', 'tab');
-  await press(rowName);
+  await pressControl('Settings', 'tab');
+  await pressControl(rowName);
   return { ...app, getVehicles: () => app.services.liveStore.getState().vehicles };
 }
 
@@ -19,11 +19,11 @@ describe('adding a vehicle', () => {
   it('saves every field and lists the vehicle', async () => {
     const { getVehicles } = await openForm('Add vehicle');
     await typeText('Name', 'Sprinter');
-    await press('Truck', 'radio');
+    await pressControl('Truck', 'radio');
     await typeText('Odometer reading (optional)', '120 500');
-    await press('Diesel', 'radio');
+    await pressControl('Diesel', 'radio');
     await typeText('Engine size (optional)', '2,1');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Sprinter, Truck' })).toBeOnTheScreen();
     expect(getVehicles()[1]).toMatchObject({
@@ -36,7 +36,7 @@ describe('adding a vehicle', () => {
 
   it('asks for a missing name and saves nothing', async () => {
     const { getVehicles } = await openForm('Add vehicle');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter a name for this vehicle.')).toBeOnTheScreen();
     expect(getVehicles()).toHaveLength(1);
@@ -44,15 +44,15 @@ describe('adding a vehicle', () => {
 
   it('turns the engine panel off for a boat', async () => {
     await openForm('Add vehicle');
-    await press('Boat', 'radio');
+    await pressControl('Boat', 'radio');
 
     expect(screen.getByRole('switch', { name: /^Show engine panel/ })).not.toBeChecked();
   });
 
   it('keeps an engine panel choice when the type changes', async () => {
     await openForm('Add vehicle');
-    await press(/^Show engine panel/, 'switch');
-    await press('Truck', 'radio');
+    await pressControl(/^Show engine panel/, 'switch');
+    await pressControl('Truck', 'radio');
 
     expect(screen.getByRole('switch', { name: /^Show engine panel/ })).not.toBeChecked();
   });
@@ -60,8 +60,8 @@ describe('adding a vehicle', () => {
   it('asks before typed text is lost', async () => {
     await openForm('Add vehicle');
     await typeText('Name', 'Sprinter');
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sprinter');
   });
@@ -73,8 +73,8 @@ describe('editing a vehicle', () => {
       prepare: ({ vehicles }) => vehicles.addVehicle({ ...DEFAULT_VEHICLE, name: 'Van', odometerReadingM: 5_000_000 }),
     });
     await typeText('Name', 'Camper');
-    await press('Save');
-    await press(/^Camper/);
+    await pressControl('Save');
+    await pressControl(/^Camper/);
 
     expect(screen.getByText(/^Now 5,000\.0 km/)).toBeOnTheScreen();
   });
@@ -82,8 +82,8 @@ describe('editing a vehicle', () => {
   it('shows a corrected reading on the dashboard', async () => {
     await openForm(/^Golf/);
     await typeText('Odometer reading (optional)', '48213.6');
-    await press('Save');
-    await press('Dashboard', 'tab');
+    await pressControl('Save');
+    await pressControl('Dashboard', 'tab');
 
     expect(screen.getByLabelText('Odometer: 48,213.6 km')).toBeOnTheScreen();
   });
@@ -102,8 +102,8 @@ describe('deleting a vehicle', () => {
 
   it('can keep its trips unassigned, and activates another vehicle', async () => {
     const { getGolfTrip } = await openGolfWithTrip();
-    await press('Delete vehicle');
-    await press('Delete, keep its trips');
+    await pressControl('Delete vehicle');
+    await pressControl('Delete, keep its trips');
 
     expect(await getGolfTrip()).toMatchObject({ vehicleId: null });
     expect(screen.getByRole('button', { name: 'Van, Car · Active' })).toBeOnTheScreen();
@@ -111,16 +111,16 @@ describe('deleting a vehicle', () => {
 
   it('can delete its trips', async () => {
     const { getGolfTrip } = await openGolfWithTrip();
-    await press('Delete vehicle');
-    await press('Delete with its trips');
+    await pressControl('Delete vehicle');
+    await pressControl('Delete with its trips');
 
     expect(await getGolfTrip()).toBeNull();
   });
 
   it('changes nothing when cancelled', async () => {
     const { getVehicles } = await openGolfWithTrip();
-    await press('Delete vehicle');
-    await press('Cancel');
+    await pressControl('Delete vehicle');
+    await pressControl('Cancel');
 
     expect(getVehicles()).toHaveLength(2);
   });
@@ -128,10 +128,10 @@ describe('deleting a vehicle', () => {
   it('asks to stop an open trip first', async () => {
     const { getVehicles, services } = await openGolfWithTrip();
     await runInApp(services.recording.startTrip);
-    await press('Delete vehicle');
+    await pressControl('Delete vehicle');
     expect(screen.getByText('A vehicle can’t be deleted during a trip.')).toBeOnTheScreen();
 
-    await press('Keep recording');
+    await pressControl('Keep recording');
     expect(screen.queryByText('Delete Golf?')).toBeNull();
     expect(getVehicles()).toHaveLength(2);
   });

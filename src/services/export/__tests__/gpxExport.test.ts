@@ -104,12 +104,12 @@ test('export then import of a recorded trip keeps its distance within 0.5%', asy
     const driver = createDriver(phone.dependencies);
     await recording.startTrip();
     for (const { speedKmh, durationS, interruption } of legs) {
-      await driver.drive(speedKmh, durationS);
-      if (interruption === 'standstill') await driver.park(20);
+      await driver.driveAtSpeed(speedKmh, durationS);
+      if (interruption === 'standstill') await driver.parkVehicle(20);
       if (interruption === 'signalGap') await driver.driveWithoutSignal(speedKmh, 60);
       if (interruption === 'pause') {
         await recording.pauseTrip();
-        await driver.drive(speedKmh, 20);
+        await driver.driveAtSpeed(speedKmh, 20);
         await recording.resumeTrip();
       }
     }

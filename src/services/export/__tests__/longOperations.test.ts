@@ -38,7 +38,7 @@ test.each(OPERATIONS)('a recording trip is written to the database during %s', a
   const driver = createDriver(dependencies);
   const storedPointCounts: number[] = [];
   dependencies.export.yieldToEventLoop = async () => {
-    await driver.drive(60, 10);
+    await driver.driveAtSpeed(60, 10);
     const { database, liveStore } = phone.services;
     storedPointCounts.push((await listTripPoints(database, liveStore.getState().trip!.id, 0, 1000)).length);
   };

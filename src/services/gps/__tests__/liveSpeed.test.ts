@@ -14,13 +14,13 @@ async function startWithSpeedLog() {
 
 test('an accepted fix shows its speed and accuracy', async () => {
   const app = await startRecording();
-  await app.drive(60, 2);
+  await app.driveAtSpeed(60, 2);
   expect(app.getLiveState()).toMatchObject({ speedKmh: 60, gpsFix: 'good', accuracyM: 5 });
 });
 
 test('the speed is cleared 5 s after the last fix', async () => {
   const app = await startRecording();
-  await app.drive(60, 2);
+  await app.driveAtSpeed(60, 2);
   await app.waitSeconds(4.9);
   expect(app.getLiveState().speedKmh).toBe(60);
   await app.waitSeconds(0.1);
@@ -29,21 +29,21 @@ test('the speed is cleared 5 s after the last fix', async () => {
 
 test('5 s of inaccurate fixes clear the speed and show a weak signal', async () => {
   const app = await startRecording();
-  await app.drive(60, 2);
-  await app.drive(60, 5, INACCURATE);
+  await app.driveAtSpeed(60, 2);
+  await app.driveAtSpeed(60, 5, INACCURATE);
   expect(app.getLiveState()).toMatchObject({ speedKmh: null, gpsFix: 'weak', accuracyM: 80 });
 });
 
 test('one inaccurate fix leaves the speed in place', async () => {
   const app = await startRecording();
-  await app.drive(60, 2);
-  await app.drive(60, 1, INACCURATE);
+  await app.driveAtSpeed(60, 2);
+  await app.driveAtSpeed(60, 1, INACCURATE);
   expect(app.getLiveState()).toMatchObject({ speedKmh: 60, gpsFix: 'good' });
 });
 
 test('a weak signal becomes no signal when fixes stop', async () => {
   const app = await startRecording();
-  await app.drive(60, 2, INACCURATE);
+  await app.driveAtSpeed(60, 2, INACCURATE);
   await app.waitSeconds(5);
   expect(app.getLiveState().gpsFix).toBe('none');
 });
@@ -51,15 +51,15 @@ test('a weak signal becomes no signal when fixes stop', async () => {
 test('the accuracy filter follows its setting', async () => {
   const app = await startRecording();
   app.getServices().settingsStore.setState({ minAccuracyM: 100 });
-  await app.drive(60, 2, INACCURATE);
+  await app.driveAtSpeed(60, 2, INACCURATE);
   expect(app.getLiveState()).toMatchObject({ speedKmh: 60, accuracyM: 80 });
 });
 
 test('a spike never reaches the live store', async () => {
   const app = await startWithSpeedLog();
-  await app.drive(60, 1, { overrides: { speedMps: 70 } });
-  await app.drive(60, 5);
-  await app.drive(60, 1, { overrides: { speedMps: 70 } });
+  await app.driveAtSpeed(60, 1, { overrides: { speedMps: 70 } });
+  await app.driveAtSpeed(60, 5);
+  await app.driveAtSpeed(60, 1, { overrides: { speedMps: 70 } });
   expect(app.speeds.map((speedKmh) => Math.round(speedKmh!))).toEqual([60]);
 });
 

@@ -45,7 +45,7 @@ test('auto-start keeps background updates running without a trip', async () => {
   const app = await startRecording();
   await app.enableAutoStart();
   await app.hideApp();
-  await app.park(30 * MINUTE_S, { batchSize: 60 });
+  await app.parkVehicle(30 * MINUTE_S, { batchSize: 60 });
   expect(getRunningUpdates(app)).toEqual(['background']);
 });
 
@@ -101,24 +101,24 @@ test('a start that keeps failing is not retried on every fix', async () => {
   const app = await startRecording({ shouldWriteFail: () => false });
   jest.spyOn(app.locationSource, 'startBackgroundUpdates').mockRejectedValue(new Error('Refused'));
   await app.startTrip();
-  await app.drive(60, 25);
+  await app.driveAtSpeed(60, 25);
   expect(app.reportedErrors).toHaveLength(3);
 });
 
 describe('an enabled limiter in a hidden app', () => {
   test('keeps updates running while the vehicle moves', async () => {
     const app = await startHiddenWithLimiter();
-    await app.drive(40, 15 * MINUTE_S, { batchSize: 5 });
+    await app.driveAtSpeed(40, 15 * MINUTE_S, { batchSize: 5 });
     expect(getRunningUpdates(app)).toEqual(['background']);
   });
 
   test('ends them after 10 min without movement, with timers frozen', async () => {
     const app = await startHiddenWithLimiter();
     app.timeSource.setTimersFrozen(true);
-    await app.drive(40, MINUTE_S);
-    await app.park(10 * MINUTE_S - 1);
+    await app.driveAtSpeed(40, MINUTE_S);
+    await app.parkVehicle(10 * MINUTE_S - 1);
     expect(getRunningUpdates(app)).toEqual(['background']);
-    await app.park(1);
+    await app.parkVehicle(1);
     expect(getRunningUpdates(app)).toEqual([]);
   });
 
@@ -133,7 +133,7 @@ describe('an enabled limiter in a hidden app', () => {
     await app.showApp();
     await app.waitSeconds(15 * MINUTE_S);
     await app.hideApp();
-    await app.park(5 * MINUTE_S);
+    await app.parkVehicle(5 * MINUTE_S);
     expect(getRunningUpdates(app)).toEqual(['background']);
   });
 });

@@ -19,9 +19,9 @@ async function startHistory(startTimeMs?: number) {
       loadPeriodTotals(services.database, getPeriod(kind, date), filter),
     async recordTrip(durationS: number, onHalfway = () => {}) {
       await services.recording.startTrip();
-      await driver.drive(60, durationS / 2);
+      await driver.driveAtSpeed(60, durationS / 2);
       onHalfway();
-      await driver.drive(60, durationS / 2);
+      await driver.driveAtSpeed(60, durationS / 2);
       await services.recording.stopTrip();
     },
   };

@@ -4,7 +4,7 @@ import type { AlertType } from '../../../database/entities';
 
 async function startHiddenLimiter(alertType: AlertType, dependencies = createNodeDependencies()) {
   const limiter = await startLimiter({ alertType }, dependencies);
-  await limiter.drive(40, 3);
+  await limiter.driveAtSpeed(40, 3);
   dependencies.appVisibility.setVisible(false);
   await limiter.advanceTime(0);
   return limiter;
@@ -12,16 +12,16 @@ async function startHiddenLimiter(alertType: AlertType, dependencies = createNod
 
 describe('while the app is visible', () => {
   it.each(['sound', 'vibration'] as const)('plays the %s and shows no notification', async (alertType) => {
-    const { drive, alerts, notifications } = await startLimiter({ alertType });
-    await drive(55, 3);
+    const { driveAtSpeed, alerts, notifications } = await startLimiter({ alertType });
+    await driveAtSpeed(55, 3);
     expect({ alerts, notifications }).toEqual({ alerts: [alertType], notifications: [] });
   });
 
   it('requests a flash and plays nothing', async () => {
-    const { services, drive, alerts } = await startLimiter({ alertType: 'flash' });
+    const { services, driveAtSpeed, alerts } = await startLimiter({ alertType: 'flash' });
     const onFlash = jest.fn();
     services.limiter.subscribeToFlashes(onFlash);
-    await drive(55, 3);
+    await driveAtSpeed(55, 3);
     expect(onFlash).toHaveBeenCalledTimes(1);
     expect(alerts).toEqual([]);
   });
@@ -33,8 +33,8 @@ describe('while the app is hidden', () => {
     ['vibration', 'speedAlertVibration'],
     ['flash', 'speedAlertVibration'],
   ] as const)('turns the %s into a %s notification', async (alertType, kind) => {
-    const { drive, alerts, notifications } = await startHiddenLimiter(alertType);
-    await drive(55, 3);
+    const { driveAtSpeed, alerts, notifications } = await startHiddenLimiter(alertType);
+    await driveAtSpeed(55, 3);
     expect(notifications).toEqual([
       { kind, title: 'Over your speed limit', body: '55 km/h, and your limit is 50 km/h.' },
     ]);
@@ -42,16 +42,16 @@ describe('while the app is hidden', () => {
   });
 
   it('notifies once for a steady speed that arrives in batches with timers frozen', async () => {
-    const { dependencies, drive, notifications } = await startHiddenLimiter('sound');
+    const { dependencies, driveAtSpeed, notifications } = await startHiddenLimiter('sound');
     dependencies.timeSource.setTimersFrozen(true);
-    await drive(55, 120, { batchSize: 15 });
+    await driveAtSpeed(55, 120, { batchSize: 15 });
     expect(notifications).toHaveLength(1);
   });
 
   it('plays the sound itself where the system allows it', async () => {
-    const { dependencies, drive, alerts, notifications } = await startHiddenLimiter('sound');
+    const { dependencies, driveAtSpeed, alerts, notifications } = await startHiddenLimiter('sound');
     dependencies.limiter.alertPlayer.canPlaySoundInBackground = true;
-    await drive(55, 3);
+    await driveAtSpeed(55, 3);
     expect({ alerts, notifications }).toEqual({ alerts: ['sound'], notifications: [] });
   });
 
@@ -60,8 +60,8 @@ describe('while the app is hidden', () => {
     const playbackError = new Error('The audio session could not be activated.');
     dependencies.limiter.alertPlayer.canPlaySoundInBackground = true;
     dependencies.limiter.alertPlayer.playSound = () => Promise.reject(playbackError);
-    const { drive, notifications } = await startHiddenLimiter('sound', dependencies);
-    await drive(55, 3);
+    const { driveAtSpeed, notifications } = await startHiddenLimiter('sound', dependencies);
+    await driveAtSpeed(55, 3);
     expect(notifications).toMatchObject([{ kind: 'speedAlertSound' }]);
     expect(dependencies.reportError).toHaveBeenCalledWith(playbackError);
   });
@@ -69,8 +69,8 @@ describe('while the app is hidden', () => {
   it('attempts direct playback without the notification permission', async () => {
     const dependencies = createNodeDependencies();
     dependencies.permissionSource.store.setState({ notifications: 'denied' });
-    const { drive, alerts } = await startHiddenLimiter('sound', dependencies);
-    await drive(55, 3);
+    const { driveAtSpeed, alerts } = await startHiddenLimiter('sound', dependencies);
+    await driveAtSpeed(55, 3);
     expect(alerts).toEqual(['sound']);
   });
 });

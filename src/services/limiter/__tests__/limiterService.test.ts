@@ -56,8 +56,8 @@ it('loads a configuration that a restore has written', async () => {
 });
 
 it('does not start the cooldown for a test alert', async () => {
-  const { services, drive, alerts } = await startLimiter();
+  const { services, driveAtSpeed, alerts } = await startLimiter();
   await services.limiter.testAlert();
-  await drive(55, 3);
+  await driveAtSpeed(55, 3);
   expect(alerts).toEqual(['sound', 'sound']);
 });

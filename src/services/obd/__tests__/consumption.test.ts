@@ -112,7 +112,7 @@ test.each([
   [4, null],
 ])('at a GPS speed of %d km/h, 7.5 L/h is %s L/100 km', async (speedKmh, expectedL100) => {
   const { dependencies, obd } = await startLiveSession();
-  await createDriver(dependencies).drive(speedKmh, 5);
+  await createDriver(dependencies).driveAtSpeed(speedKmh, 5);
 
   expect(obd.getEngineSample().consumptionL100).toEqual(expectedL100 && expect.closeTo(expectedL100, 3));
 });
@@ -121,10 +121,10 @@ test('a trip’s fuel includes idling, and excludes the time without data', asyn
   const { adapter, dependencies, services } = await startLiveSession();
   const driver = createDriver(dependencies);
   await services.recording.startTrip();
-  await driver.park(60);
-  await driver.drive(40, 180);
+  await driver.parkVehicle(60);
+  await driver.driveAtSpeed(40, 180);
   adapter.pids = null;
-  await driver.drive(40, 180);
+  await driver.driveAtSpeed(40, 180);
 
   const { hadObd, fuelUsedL, fuelDistanceM } = services.liveStore.getState().trip!;
   expect(hadObd).toBe(true);

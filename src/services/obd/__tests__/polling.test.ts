@@ -218,10 +218,10 @@ test('in the background, location and adapter events alone keep four requests pe
   services.obd.connectAdapter(PAIRED_ADAPTER);
   await services.recording.startTrip();
   dependencies.appVisibility.setVisible(false);
-  await driver.drive(60, 5);
+  await driver.driveAtSpeed(60, 5);
 
   adapter.commands.length = 0;
-  await driver.drive(60, 60);
+  await driver.driveAtSpeed(60, 60);
 
   expect(adapter.commands.length / 60).toBeCloseTo(4.17, 1);
   expect(services.obd.getEngineSample().rpm).toBe(1726);

@@ -4,7 +4,7 @@ import { BITMAP_PIDS, PIDS } from '../protocol/pids';
 
 import { PROTOCOL_SEARCH_TIMEOUT_MS, type CommandChannel, type RequestResult } from './commandChannel';
 import { ObdError } from './obdError';
-import { isRefusal, requestPids, resynchronize } from './pidRequests';
+import { isRefusal, requestPids, resynchronizeChannel } from './pidRequests';
 
 /** These values are read once per connection, so a transient miss must not decide them. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -40,7 +40,7 @@ export async function discoverVehicle(
       const result = await requestPids(channel, [pid]);
       if (result.outcome === 'supportedPids' || result.outcome === 'values') return result;
       if (!isRefusal(result)) failure = result;
-      await resynchronize(channel, waitUntilDue);
+      await resynchronizeChannel(channel, waitUntilDue);
     }
     return failure;
   }
@@ -76,7 +76,7 @@ export async function discoverVehicle(
   const supportedPids = await readSupportedPids();
   const protocol = await channel.request(DESCRIBE_PROTOCOL_COMMAND);
   // The real reply may still be in flight, and its two characters are valid hexadecimal data.
-  if (protocol.outcome !== 'protocol') await resynchronize(channel, waitUntilDue);
+  if (protocol.outcome !== 'protocol') await resynchronizeChannel(channel, waitUntilDue);
   return {
     supportedPids,
     reportedFuel: await readFuel(supportedPids),

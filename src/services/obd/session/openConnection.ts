@@ -7,7 +7,7 @@ import { createCommandChannel } from './commandChannel';
 import { ObdError } from './obdError';
 import { runSession, type SessionOptions } from './runSession';
 
-/** Android takes about 12 s to give up on an absent Bluetooth Classic device. */
+/** Android takes about 12 s to time out on an absent Bluetooth Classic device. */
 const OPEN_TIMEOUT_MS = 15_000;
 
 const BLUETOOTH_FAILURES: Record<Exclude<BluetoothStatus, 'granted'>, ObdFailure> = {

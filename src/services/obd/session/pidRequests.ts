@@ -23,7 +23,7 @@ export async function requestPids(channel: CommandChannel, pids: string[], timeo
  * Requests the first bitmap until it is answered. No other request contains that PID, so late replies are discarded
  * meanwhile; and every vehicle supports it, so continued refusal means that the ignition is off.
  */
-export async function resynchronize(channel: CommandChannel, waitUntilDue: () => Promise<void>): Promise<void> {
+export async function resynchronizeChannel(channel: CommandChannel, waitUntilDue: () => Promise<void>): Promise<void> {
   for (let attemptIndex = 0; attemptIndex < MAX_RESYNCHRONIZATION_ATTEMPT_COUNT; attemptIndex++) {
     await waitUntilDue();
     const { outcome } = await requestPids(channel, [BITMAP_PIDS[0]]);

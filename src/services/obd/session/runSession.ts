@@ -6,7 +6,7 @@ import type { CommandChannel, RequestResult } from './commandChannel';
 import { discoverVehicle, type VehicleDescription } from './discoverVehicle';
 import { initializeAdapter } from './initializeAdapter';
 import { AdapterResetError, ObdError } from './obdError';
-import { requestPids, resynchronize } from './pidRequests';
+import { requestPids, resynchronizeChannel } from './pidRequests';
 import { createPollSchedule } from './pollSchedule';
 import { createRequestPacer } from './requestPacer';
 
@@ -62,7 +62,7 @@ async function pollVehicle(options: SessionOptions, vehicle: VehicleDescription,
     if (result.outcome === 'values') onValues();
     const values = result.outcome === 'values' ? result.values : {};
     onEvent({ type: 'reply', values, refusedNames, capabilities: getCapabilities() });
-    if (needsResynchronization(result)) await resynchronize(channel, waitUntilDue);
+    if (needsResynchronization(result)) await resynchronizeChannel(channel, waitUntilDue);
   }
 
   for (;;) {

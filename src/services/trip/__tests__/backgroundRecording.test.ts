@@ -14,7 +14,7 @@ describe('with timers frozen and fixes in batches', () => {
     const app = await startRecording();
     await app.startTrip();
     await hideAndFreezeTimers(app);
-    await app.drive(60, 60, IN_BATCHES);
+    await app.driveAtSpeed(60, 60, IN_BATCHES);
     expect(await app.listPoints(app.getLiveState().trip!.id)).toHaveLength(60);
   });
 
@@ -23,7 +23,7 @@ describe('with timers frozen and fixes in batches', () => {
     await app.getServices().limiter.updateConfig({ enabled: true, thresholdKmh: 50 });
     await app.startTrip();
     await hideAndFreezeTimers(app);
-    await app.drive(60, 20, IN_BATCHES);
+    await app.driveAtSpeed(60, 20, IN_BATCHES);
     expect(app.dependencies.notifier.notifications).toMatchObject([{ kind: 'speedAlertSound' }]);
   });
 
@@ -31,10 +31,10 @@ describe('with timers frozen and fixes in batches', () => {
     const app = await startRecording();
     await app.startTrip();
     await hideAndFreezeTimers(app);
-    await app.drive(36, 60, IN_BATCHES);
-    await app.park(11 * MINUTE_S, IN_BATCHES);
+    await app.driveAtSpeed(36, 60, IN_BATCHES);
+    await app.parkVehicle(11 * MINUTE_S, IN_BATCHES);
     expect(app.getLiveState().trip?.pauseReason).toBe('auto');
-    await app.drive(36, 10, IN_BATCHES);
+    await app.driveAtSpeed(36, 10, IN_BATCHES);
     expect(app.getLiveState().trip?.pauseReason).toBeNull();
   });
 
@@ -42,9 +42,9 @@ describe('with timers frozen and fixes in batches', () => {
     const app = await startRecording();
     await app.enableAutoStart();
     await hideAndFreezeTimers(app);
-    await app.drive(36, 61, IN_BATCHES);
+    await app.driveAtSpeed(36, 61, IN_BATCHES);
     await app.waitSeconds(8 * HOUR_S);
-    await app.drive(36, 31, IN_BATCHES);
+    await app.driveAtSpeed(36, 31, IN_BATCHES);
     await app.saveTrip();
     expect((await app.listTrips()).map((trip) => Math.round(trip.distanceM))).toEqual([600, 300]);
   });
@@ -54,7 +54,7 @@ test('fixes that arrive twice are recorded once', async () => {
   const app = await startRecording();
   await app.startTrip();
   expect(app.locationSource).toMatchObject({ isForegroundRunning: true, isBackgroundRunning: true });
-  await app.drive(36, 30, IN_BATCHES);
+  await app.driveAtSpeed(36, 30, IN_BATCHES);
   expect(await app.saveTrip()).toMatchObject({ pointCount: 30, distanceM: expect.closeTo(290, 0) });
 });
 
@@ -63,16 +63,16 @@ describe('without background permission', () => {
     const app = await startRecording();
     await app.setPermissions({ backgroundLocation: 'denied' });
     await app.startTrip();
-    await app.drive(36, 31);
+    await app.driveAtSpeed(36, 31);
     await app.hideApp();
     return app;
   }
 
   test('the time hidden adds no distance and starts a segment', async () => {
     const app = await startHiddenTrip();
-    await app.drive(36, 120);
+    await app.driveAtSpeed(36, 120);
     await app.showApp();
-    await app.drive(36, 31);
+    await app.driveAtSpeed(36, 31);
     const trip = await app.saveTrip();
     expect(trip).toMatchObject({ distanceM: expect.closeTo(600, 0), pointCount: 62 });
     expect((await app.listPoints(trip.id)).findIndex((point) => point.segmentIndex === 1)).toBe(31);
@@ -91,7 +91,7 @@ describe('without background permission', () => {
     await app.driveWithoutSignal(36, 120);
     await app.showApp();
     await app.locationSource.emitFixes([cachedFix]);
-    await app.drive(36, 31);
+    await app.driveAtSpeed(36, 31);
     expect((await app.saveTrip()).distanceM).toBeCloseTo(600, 0);
   });
 
@@ -99,7 +99,7 @@ describe('without background permission', () => {
     const app = await startHiddenTrip();
     await app.driveWithoutSignal(36, 20 * MINUTE_S);
     await app.showApp();
-    await app.drive(36, 31);
+    await app.driveAtSpeed(36, 31);
     const trip = await app.saveTrip();
     expect(trip.distanceM).toBeCloseTo(600, 0);
     expect((await app.listPoints(trip.id)).at(-1)?.segmentIndex).toBe(1);

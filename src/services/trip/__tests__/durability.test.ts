@@ -34,18 +34,18 @@ test('kills at random moments leave one consistent trip, and each loses at most 
     const app = await startRecording({ databasePath: createTemporaryPath('log.db') });
     await app.startTrip();
     const tripId = app.getLiveState().trip!.id;
-    await app.drive(36, 15);
+    await app.driveAtSpeed(36, 15);
 
     for (const { speedKmh, durationS, batchSize, areTimersFrozen } of legs) {
       app.timeSource.setTimersFrozen(areTimersFrozen);
-      await app.drive(speedKmh, durationS, { batchSize });
+      await app.driveAtSpeed(speedKmh, durationS, { batchSize });
       await app.killServices();
       await app.restartServices();
       const lastPoint = (await app.listPoints(tripId)).at(-1)!;
       expect(app.timeSource.getTimeMs() - lastPoint.timeMs).toBeLessThanOrEqual(5000);
     }
 
-    await app.drive(36, 10);
+    await app.driveAtSpeed(36, 10);
     const trip = await app.saveTrip();
     expect(await app.getServices().database.getAll('SELECT id FROM trips')).toEqual([{ id: tripId }]);
     expect(trip.distanceM).toBeCloseTo(app.getDistanceM() - 10, 0);
@@ -61,11 +61,11 @@ test('writes that fail at random lose and duplicate no point', async () => {
     const app = await startRecording({ shouldWriteFail: () => getRandom() < failureProbability });
     failureProbability = 0.3;
     await app.startTrip();
-    await app.drive(36, 15);
+    await app.driveAtSpeed(36, 15);
 
     for (const { speedKmh, durationS, batchSize, areTimersFrozen } of legs) {
       app.timeSource.setTimersFrozen(areTimersFrozen);
-      await app.drive(speedKmh, durationS, { batchSize });
+      await app.driveAtSpeed(speedKmh, durationS, { batchSize });
     }
     await app.getServices().recording.stopTrip();
     failureProbability = 0;
@@ -86,17 +86,17 @@ test('kills while writes fail at random leave one consistent trip', async () => 
     const shouldWriteFail = () => getRandom() < failureProbability;
     const app = await startRecording({ databasePath: createTemporaryPath('log.db'), shouldWriteFail });
     await app.startTrip();
-    await app.drive(36, 15);
+    await app.driveAtSpeed(36, 15);
 
     failureProbability = 0.2;
     for (const { speedKmh, durationS, batchSize } of legs) {
-      await app.drive(speedKmh, durationS, { batchSize });
+      await app.driveAtSpeed(speedKmh, durationS, { batchSize });
       await app.killServices();
       await app.restartServices();
     }
 
     failureProbability = 0;
-    await app.drive(36, 10);
+    await app.driveAtSpeed(36, 10);
     const trip = await app.saveTrip();
     expect(await app.getServices().database.getAll('SELECT id FROM trips')).toHaveLength(1);
     expect(trip.distanceM).toBeCloseTo(app.getDistanceM() - 10, 0);

@@ -16,7 +16,7 @@ async function startTripWithEngine() {
 
 test('the engine readings give the trip its fuel figures', async () => {
   const app = await startTripWithEngine();
-  await app.drive(36, 101);
+  await app.driveAtSpeed(36, 101);
   expect(await app.saveTrip()).toMatchObject({
     hadObd: true,
     fuelUsedL: expect.closeTo(0.1, 5),
@@ -26,7 +26,7 @@ test('the engine readings give the trip its fuel figures', async () => {
 
 test('a fix that is delivered more than 5 s late gets no engine readings', async () => {
   const app = await startTripWithEngine();
-  await app.drive(36, 12, { batchSize: 12 });
+  await app.driveAtSpeed(36, 12, { batchSize: 12 });
   const points = await app.listPoints((await app.saveTrip()).id);
   expect(points.map((point) => point.rpm)).toEqual([...Array(6).fill(null), ...Array(6).fill(1726)]);
 });

@@ -5,14 +5,14 @@ const IN_BATCHES = { batchSize: 30 };
 async function startDrivenTrip() {
   const app = await startRecording();
   await app.startTrip();
-  await app.drive(36, 61);
+  await app.driveAtSpeed(36, 61);
   return app;
 }
 
 async function startAutoStartedTrip() {
   const app = await startRecording();
   await app.enableAutoStart();
-  await app.drive(36, 61);
+  await app.driveAtSpeed(36, 61);
   return app;
 }
 
@@ -38,7 +38,7 @@ describe('Start and Stop', () => {
   test('Stop discards a trip under 100 m', async () => {
     const app = await startRecording();
     await app.startTrip();
-    await app.drive(36, 10);
+    await app.driveAtSpeed(36, 10);
     expect(await app.getServices().recording.stopTrip()).toEqual({ status: 'discarded' });
     expect(await app.getServices().database.getAll('SELECT id FROM trips')).toEqual([]);
   });
@@ -59,16 +59,16 @@ describe('a manual pause', () => {
   test('does not end when the vehicle moves', async () => {
     const app = await startDrivenTrip();
     await app.pauseTrip();
-    await app.drive(36, 60);
+    await app.driveAtSpeed(36, 60);
     expect(app.getLiveState().trip).toMatchObject({ pauseReason: 'manual', durationS: 61 });
   });
 
   test('adds no distance and no duration, and starts a segment', async () => {
     const app = await startDrivenTrip();
     await app.pauseTrip();
-    await app.drive(36, 60);
+    await app.driveAtSpeed(36, 60);
     await app.resumeTrip();
-    await app.drive(36, 61);
+    await app.driveAtSpeed(36, 61);
     const trip = await app.saveTrip();
     expect(trip).toMatchObject({ distanceM: expect.closeTo(1200, 0), durationS: 122 });
     expect(await listSegmentIndexes(app, trip.id)).toEqual([0, 1]);
@@ -79,7 +79,7 @@ describe('a manual pause', () => {
     await app.pauseTrip();
     await app.waitSeconds(20 * MINUTE_S);
     await app.resumeTrip();
-    await app.park(5);
+    await app.parkVehicle(5);
     expect(app.getLiveState().trip?.pauseReason).toBeNull();
   });
 
@@ -94,16 +94,16 @@ describe('a manual pause', () => {
 describe('an automatic pause', () => {
   test('begins after 10 min without movement', async () => {
     const app = await startDrivenTrip();
-    await app.park(10 * MINUTE_S - 1, IN_BATCHES);
+    await app.parkVehicle(10 * MINUTE_S - 1, IN_BATCHES);
     expect(app.getLiveState().trip?.pauseReason).toBeNull();
-    await app.park(1);
+    await app.parkVehicle(1);
     expect(app.getLiveState().trip?.pauseReason).toBe('auto');
   });
 
   test('ends on movement, adds no duration and keeps the segment', async () => {
     const app = await startDrivenTrip();
-    await app.park(15 * MINUTE_S, IN_BATCHES);
-    await app.drive(36, 60);
+    await app.parkVehicle(15 * MINUTE_S, IN_BATCHES);
+    await app.driveAtSpeed(36, 60);
     const trip = await app.saveTrip();
     expect(trip.distanceM).toBeCloseTo(1200, 0);
     expect(Math.abs(trip.durationS - (61 + 10 * MINUTE_S + 60))).toBeLessThanOrEqual(1);
@@ -112,15 +112,15 @@ describe('an automatic pause', () => {
 
   test('does not end on a speed without displacement', async () => {
     const app = await startDrivenTrip();
-    await app.park(11 * MINUTE_S, IN_BATCHES);
-    await app.park(5, { overrides: { speedMps: 3 } });
+    await app.parkVehicle(11 * MINUTE_S, IN_BATCHES);
+    await app.parkVehicle(5, { overrides: { speedMps: 3 } });
     expect(app.getLiveState().trip?.pauseReason).toBe('auto');
   });
 
   test('in a long tunnel is undone at its exit', async () => {
     const app = await startDrivenTrip();
     await app.driveWithoutSignal(36, 15 * MINUTE_S);
-    await app.drive(36, 39);
+    await app.driveAtSpeed(36, 39);
     expect(await app.saveTrip()).toMatchObject({
       distanceM: expect.closeTo(9990, 0),
       durationS: 1000,
@@ -133,9 +133,9 @@ describe('after 30 min paused', () => {
   test('an auto-started trip is finished at its last movement', async () => {
     const app = await startAutoStartedTrip();
     const lastMovementMs = app.timeSource.getTimeMs();
-    await app.park(40 * MINUTE_S - 1, IN_BATCHES);
+    await app.parkVehicle(40 * MINUTE_S - 1, IN_BATCHES);
     expect(await app.listTrips()).toEqual([]);
-    await app.park(1);
+    await app.parkVehicle(1);
     const [trip] = await app.listTrips();
     expect(trip).toMatchObject({ endedAtMs: lastMovementMs, durationS: 60, pointCount: 61 });
     expect(await app.listPoints(trip!.id)).toHaveLength(61);
@@ -153,7 +153,7 @@ describe('after 30 min paused', () => {
   test('the reminder disappears when the trip resumes', async () => {
     const app = await startDrivenTrip();
     await app.waitSeconds(HOUR_S);
-    await app.drive(36, 5);
+    await app.driveAtSpeed(36, 5);
     expect(app.getLiveState().tripNotice).toBeNull();
   });
 });
@@ -161,16 +161,16 @@ describe('after 30 min paused', () => {
 describe('auto-start', () => {
   test('is off by default', async () => {
     const app = await startRecording();
-    await app.drive(36, 30);
+    await app.driveAtSpeed(36, 30);
     expect(app.getLiveState().trip).toBeNull();
   });
 
   test('triggers after 10 s above 5 km/h, and those 10 s belong to the trip', async () => {
     const app = await startRecording();
     await app.enableAutoStart();
-    await app.drive(18, 10);
+    await app.driveAtSpeed(18, 10);
     expect(app.getLiveState().trip).toBeNull();
-    await app.drive(18, 1);
+    await app.driveAtSpeed(18, 1);
     expect(app.getLiveState().trip).toMatchObject({
       isAutoStarted: true,
       startedAtMs: app.timeSource.getTimeMs() - 10_000,
@@ -181,24 +181,24 @@ describe('auto-start', () => {
   test('does not trigger at 5 km/h', async () => {
     const app = await startRecording();
     await app.enableAutoStart();
-    await app.drive(5, 60);
+    await app.driveAtSpeed(5, 60);
     expect(app.getLiveState().trip).toBeNull();
   });
 
   test('does not trigger on a speed without displacement', async () => {
     const app = await startRecording();
     await app.enableAutoStart();
-    await app.park(60, { overrides: { speedMps: 3 } });
+    await app.parkVehicle(60, { overrides: { speedMps: 3 } });
     expect(app.getLiveState().trip).toBeNull();
   });
 
   test('waits for a standstill after a manual Stop', async () => {
     const app = await startAutoStartedTrip();
     await app.saveTrip();
-    await app.drive(36, 60);
+    await app.driveAtSpeed(36, 60);
     expect(app.getLiveState().trip).toBeNull();
-    await app.park(2);
-    await app.drive(36, 12);
+    await app.parkVehicle(2);
+    await app.driveAtSpeed(36, 12);
     expect(app.getLiveState().trip).not.toBeNull();
   });
 
@@ -207,14 +207,14 @@ describe('auto-start', () => {
     await app.waitSeconds(30);
     await app.saveTrip();
     await app.waitSeconds(HOUR_S);
-    await app.drive(36, 12);
+    await app.driveAtSpeed(36, 12);
     expect(app.getLiveState().trip).not.toBeNull();
   });
 
   test('discards a trip under 100 m silently', async () => {
     const app = await startRecording();
     await app.enableAutoStart();
-    await app.drive(18, 12);
+    await app.driveAtSpeed(18, 12);
     expect(app.getLiveState().trip).not.toBeNull();
     await app.waitSeconds(HOUR_S);
     expect(app.getLiveState()).toMatchObject({ trip: null, tripNotice: null });

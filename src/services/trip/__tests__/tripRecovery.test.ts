@@ -4,7 +4,7 @@ import { createTemporaryPath } from '../../../../test/helpers/temporaryDirectory
 async function startDrivenTrip(durationS = 61) {
   const app = await startRecording({ databasePath: createTemporaryPath('log.db') });
   await app.startTrip();
-  await app.drive(36, durationS);
+  await app.driveAtSpeed(36, durationS);
   return app;
 }
 
@@ -14,7 +14,7 @@ test('within 10 min the trip continues, as after a signal gap', async () => {
   await app.driveWithoutSignal(36, 9 * MINUTE_S);
   await app.restartServices();
   expect(app.getLiveState().tripNotice).toEqual({ kind: 'continuedAfterRestart' });
-  await app.drive(36, 60);
+  await app.driveAtSpeed(36, 60);
   const trip = await app.saveTrip();
   expect(trip).toMatchObject({ distanceM: expect.closeTo(6600, 0), durationS: 661, movingTimeS: 660 });
   expect((await app.listPoints(trip.id)).at(-1)?.segmentIndex).toBe(0);
@@ -66,10 +66,10 @@ test('a restart does not repeat the reminder', async () => {
 test('a clock change before the kill does not count as absence', async () => {
   const app = await startDrivenTrip();
   app.timeSource.setTimeMs(app.timeSource.getTimeMs() + HOUR_S * 1000);
-  await app.drive(36, 20);
+  await app.driveAtSpeed(36, 20);
   await app.killServices();
   await app.restartServices();
-  await app.drive(36, 19);
+  await app.driveAtSpeed(36, 19);
   expect(await app.saveTrip()).toMatchObject({ durationS: 100, distanceM: expect.closeTo(990, 0) });
 });
 
@@ -79,7 +79,7 @@ test('a headless start records from location events alone', async () => {
   await app.killServices();
   app.timeSource.setTimersFrozen(true);
   await app.restartServices();
-  await app.drive(36, 60, { batchSize: 10 });
+  await app.driveAtSpeed(36, 60, { batchSize: 10 });
   const points = await app.listPoints(app.getLiveState().trip!.id);
   expect(points.at(-1)?.distanceM).toBeCloseTo(1200, 0);
 });

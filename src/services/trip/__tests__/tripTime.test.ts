@@ -40,7 +40,7 @@ describe.each([
     const app = await startRecording();
     await app.startTrip();
     await app.hideApp();
-    await app.drive(36, 60);
+    await app.driveAtSpeed(36, 60);
     shiftPhoneClock(app, shiftMs);
     await driveWithShiftedReceiver(app, 60, shiftMs * receiverFactor);
     const trip = await app.saveTrip();
@@ -53,7 +53,7 @@ test('a trip that starts after a clock change is dated by the new time', async (
   const app = await startRecording();
   shiftPhoneClock(app, -24 * HOUR_MS);
   await app.startTrip();
-  await app.drive(36, 20);
+  await app.driveAtSpeed(36, 20);
   expect(await app.saveTrip()).toMatchObject({ localStartDate: '2027-01-03', pointCount: 20 });
 });
 
@@ -62,7 +62,7 @@ test('deep sleep, which the monotonic clock misses, counts as elapsed time', asy
   await app.enableAutoStart();
   await app.hideApp();
   app.timeSource.setTimersFrozen(true);
-  await app.drive(36, 60);
+  await app.driveAtSpeed(36, 60);
   await app.waitSeconds(60);
   shiftPhoneClock(app, 3 * HOUR_MS);
   await driveWithShiftedReceiver(app, 60, 3 * HOUR_MS);
@@ -73,7 +73,7 @@ test('deep sleep, which the monotonic clock misses, counts as elapsed time', asy
 test('a backlog of events that arrives at once keeps the times of its fixes', async () => {
   const app = await startRecording();
   await app.startTrip();
-  await app.drive(36, 10);
+  await app.driveAtSpeed(36, 10);
   const backlog = [];
   for (let count = 0; count < 30; count++) {
     await app.driveWithoutSignal(36, 1);
@@ -89,7 +89,7 @@ test('a cached fix from before Start is not recorded', async () => {
   await app.driveWithoutSignal(36, 20);
   await app.startTrip();
   await app.locationSource.emitFixes([cachedFix]);
-  await app.drive(36, 21);
+  await app.driveAtSpeed(36, 21);
   expect((await app.saveTrip()).distanceM).toBeCloseTo(200, 0);
 });
 
@@ -98,6 +98,6 @@ test('the local date and offset are those of the start, whatever the time zone a
   app.timeSource.setUtcOffsetMinutes(-600);
   await app.startTrip();
   app.timeSource.setUtcOffsetMinutes(60);
-  await app.drive(36, 20);
+  await app.driveAtSpeed(36, 20);
   expect(await app.saveTrip()).toMatchObject({ localStartDate: '2027-01-03', utcOffsetMinutes: -600 });
 });

@@ -6,7 +6,7 @@ async function startFailingTrip() {
   const app = await startRecording({ shouldWriteFail: () => disk.isFull });
   disk.isFull = true;
   await app.startTrip();
-  await app.drive(36, 30);
+  await app.driveAtSpeed(36, 30);
   return { ...app, disk };
 }
 
@@ -38,7 +38,7 @@ test('a second trip can be recorded while the first is pending', async () => {
   const app = await startFailingTrip();
   await app.getServices().recording.stopTrip();
   await app.startTrip();
-  await app.drive(36, 20);
+  await app.driveAtSpeed(36, 20);
   app.disk.isFull = false;
   await app.saveTrip();
   expect(await app.listTrips()).toMatchObject([{ pointCount: 30 }, { pointCount: 20 }]);
