@@ -6,7 +6,7 @@ import type { AppTheme, ColorName } from '../theme/themes';
 import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
 
 /** Beyond this system font scale, two-line rows and tiles no longer fit a phone's width. */
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 export const NUMBER_SIZES = { numberHero: 60, numberLarge: 26, numberMedium: 21, numberSmall: 16 } as const;
 

@@ -8,9 +8,8 @@ import { joinQuantity, type Quantity } from '../utils/formatter';
 
 import { AppText, getNumberStyle, NUMBER_SIZES } from './AppText';
 
-/** Figures are already large; a higher system font scale would push them out of their columns. */
+/** A higher system font scale would push a figure and its label out of their column. */
 const MAX_FIGURE_FONT_SCALE = 1.15;
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 // Advance widths in the bundled fonts: of a digit and of a separator per point of size, and of a unit's character.
 const DIGIT_WIDTH_RATIO = 0.55;
@@ -87,7 +86,7 @@ export function StatTile({ label, style, ...textProps }: StatTileProps): ReactEl
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.tile, style]}
     >
-      <AppText variant="label" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText variant="label" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
         {label}
       </AppText>
       <QuantityText {...textProps} maxWidth={width} />

@@ -1,11 +1,14 @@
 import { max } from 'd3-array';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../../theme/useAppTheme';
-import { AppText } from '../AppText';
+import { AppText, MAX_FONT_SCALE } from '../AppText';
+
+const LABEL_WIDTH = 84;
+const VALUE_WIDTH = 70;
 
 export interface BandRow {
   label: string;
@@ -18,6 +21,7 @@ export interface BandRow {
 export function BandChart({ title, rows }: { title: string; rows: BandRow[] }): ReactElement | null {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const maxValue = max(rows, (row) => row.value);
   if (!maxValue) return null;
 
@@ -28,13 +32,13 @@ export function BandChart({ title, rows }: { title: string; rows: BandRow[] }): 
       </AppText>
       {rows.map(({ label, value, valueLabel, color }) => (
         <View key={label} accessible aria-label={`${label}: ${valueLabel}`} style={styles.row}>
-          <AppText variant="label" style={styles.label}>
+          <AppText variant="label" style={{ width: LABEL_WIDTH * fontScale }}>
             {label}
           </AppText>
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${(value / maxValue) * 100}%`, backgroundColor: colors[color] }]} />
           </View>
-          <AppText variant="labelStrong" style={styles.value}>
+          <AppText variant="labelStrong" style={[styles.value, { width: VALUE_WIDTH * fontScale }]}>
             {valueLabel}
           </AppText>
         </View>
@@ -46,8 +50,7 @@ export function BandChart({ title, rows }: { title: string; rows: BandRow[] }): 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { gap: spacing.sm, marginVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 3 },
-  track: { flex: 5.5, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.surfaceVariant },
+  track: { flex: 1, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.surfaceVariant },
   bar: { height: 10, borderRadius: radius.round },
-  value: { flex: 2.5, textAlign: 'right' },
+  value: { textAlign: 'right' },
 }));
