@@ -48,7 +48,8 @@ export function RootNavigator(): ReactElement {
 }
 
 function TabNavigator(): ReactElement {
-  const tabBarPosition = useIsCompactLandscape() ? 'left' : 'bottom';
+  // A rail on the left would reorder the navigator's children on rotation, which resets their scroll positions.
+  const tabBarPosition = useIsCompactLandscape() ? 'right' : 'bottom';
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false, tabBarPosition }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />

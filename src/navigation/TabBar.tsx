@@ -55,10 +55,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
 
-  const insetPadding = { paddingBottom: insets.bottom, paddingLeft: insets.left };
+  const insetPadding = { paddingBottom: insets.bottom, paddingRight: insets.right };
   const barStyle = isCompactLandscape
     ? [styles.rail, { paddingTop: insets.top }]
-    : [styles.bar, { paddingRight: insets.right }];
+    : [styles.bar, { paddingLeft: insets.left }];
   return (
     <View style={[barStyle, insetPadding]}>
       <View role="tablist" style={isCompactLandscape ? styles.column : styles.row}>
@@ -94,7 +94,7 @@ function TripButton({ isRaised }: { isRaised: boolean }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  rail: { borderRightWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  rail: { borderLeftWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   column: { flex: 1, width: RAIL_WIDTH },
   row: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, height: BAR_HEIGHT },
   item: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: spacing.sm },
