@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import type { SqlConnection } from '../src/database/sqlConnection';
 import { createDeviceAlertPlayer } from '../src/device/alertPlayer';
+import { createDeviceExportDependencies } from '../src/device/files';
 import { getDeviceLocale } from '../src/device/locale';
 import { openSqliteConnection } from '../src/device/sqliteConnection';
 import { createServices, type Dependencies, type Services } from '../src/services/createServices';
@@ -35,6 +37,12 @@ declare global {
   var preview: Preview;
 }
 
+/** In a development build on a phone, the real share sheet and document picker are available. */
+function createExportDependencies(): Preview['dependencies']['export'] {
+  const dependencies = createBrowserExportDependencies();
+  return Platform.OS === 'web' ? dependencies : { ...dependencies, files: createDeviceExportDependencies().files };
+}
+
 /** Builds the real services on real SQLite, with a simulated drive, adapter and phone around them. */
 export function createPreview(): Preview {
   const recording = createFakeLocationDependencies();
@@ -62,7 +70,7 @@ export function createPreview(): Preview {
     recording,
     limiter: { alertPlayer: createDeviceAlertPlayer() },
     obd: adapter.dependencies,
-    export: createBrowserExportDependencies(),
+    export: createExportDependencies(),
   };
   const services = createServices(dependencies);
   return { services, simulation, adapter, dependencies, addSampleTrips: (plans) => addSampleTrips(services, plans) };
