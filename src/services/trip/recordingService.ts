@@ -29,7 +29,6 @@ export interface RecordingService extends Service {
   resumeTrip: () => Promise<void>;
   /** A trip under `MIN_TRIP_DISTANCE_M` is discarded. Rejects when no trip is open. */
   stopTrip: () => Promise<StopResult>;
-  discardTrip: () => Promise<void>;
   dismissNotice: () => void;
 }
 
@@ -142,7 +141,6 @@ export function createRecordingService(
     pauseTrip: () => runCommand(() => recorder.changeTrip(pauseByHand)),
     resumeTrip: () => runCommand(() => recorder.changeTrip(resumeByHand)),
     stopTrip: () => runCommand(recorder.stopTrip),
-    discardTrip: () => runCommand(recorder.discardTrip),
     dismissNotice: () => liveStore.setState({ tripNotice: null }),
   };
 }

@@ -30,7 +30,6 @@ export interface TripRecorder {
   /** Has no effect while a trip is open. */
   startTrip: () => void;
   stopTrip: () => Promise<StopResult>;
-  discardTrip: () => Promise<void>;
   /** Applies `transition` to the open trip, if there is one, at the present time on its timeline. */
   changeTrip: (transition: TripTransition) => void;
   addFix: (sampledFix: SampledFix) => void;
@@ -137,13 +136,6 @@ export function createTripRecorder(
     else if (!openTrip.trip.isAutoStarted) showNotice({ kind: 'discardedAfterRestart' });
   }
 
-  function closeByHand(): TripSession | null {
-    const current = session;
-    closeSession();
-    if (liveStore.getState().speedKmh !== 0) autoStartDetector.waitForStandstill(steadyClock.getTimeMs());
-    return current;
-  }
-
   return {
     recoverTrip,
     startTrip() {
@@ -153,11 +145,12 @@ export function createTripRecorder(
       advanceTime();
     },
     async stopTrip() {
-      const current = closeByHand();
+      const current = session;
       if (!current) throw new Error('Cannot stop a trip: no trip is open.');
+      closeSession();
+      if (liveStore.getState().speedKmh !== 0) autoStartDetector.waitForStandstill(steadyClock.getTimeMs());
       return current.finishTrip(takeSnapshot(current.getOpenTrip(), current.getTripTimeMs()));
     },
-    discardTrip: async () => closeByHand()?.discardTrip(),
     changeTrip,
     addFix(sampledFix) {
       // With timers frozen, a fix can be the first event after a deadline, and must not extend a trip that has ended.

@@ -29,7 +29,6 @@ export interface TripSession {
   /** Publishes the figures, and writes when a write is due. */
   refreshTrip: () => void;
   finishTrip: (end: TripSnapshot) => Promise<StopResult>;
-  discardTrip: () => Promise<void>;
 }
 
 export interface TripSessionOptions {
@@ -73,10 +72,6 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
     if (!shallow(liveStore.getState().trip, trip)) liveStore.setState({ trip });
   }
 
-  async function discardTrip(): Promise<void> {
-    await writer.writeChange({ kind: 'discard', trip: openTrip.trip, points: [] });
-  }
-
   return {
     getOpenTrip: () => openTrip,
     getTripTimeMs,
@@ -94,12 +89,11 @@ export function createTripSession({ clock, liveStore }: ServiceContext, options:
     async finishTrip(end) {
       const trip = getFinishedTrip(openTrip, end);
       if (trip.distanceM < MIN_TRIP_DISTANCE_M) {
-        await discardTrip();
+        await writer.writeChange({ kind: 'discard', trip: openTrip.trip, points: [] });
         return { status: 'discarded' };
       }
       const isWritten = await writer.writeChange({ kind: 'finish', trip, points: takePoints() });
       return isWritten ? { status: 'saved', tripId: trip.id } : { status: 'pending' };
     },
-    discardTrip,
   };
 }

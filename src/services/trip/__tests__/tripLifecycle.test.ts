@@ -43,9 +43,12 @@ describe('Start and Stop', () => {
     expect(await app.getServices().database.getAll('SELECT id FROM trips')).toEqual([]);
   });
 
-  test('Discard removes the stored points', async () => {
-    const app = await startDrivenTrip();
-    await app.getServices().recording.discardTrip();
+  test('discarding a short trip removes its stored points', async () => {
+    const app = await startRecording();
+    await app.startTrip();
+    await app.driveAtSpeed(18, 15);
+    expect(await app.getServices().database.getAll('SELECT tripKey FROM tripPoints')).not.toEqual([]);
+    await app.getServices().recording.stopTrip();
     expect(await app.getServices().database.getAll('SELECT tripKey FROM tripPoints')).toEqual([]);
   });
 
