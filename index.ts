@@ -48,9 +48,7 @@ const services = createServices({
 // The system can start the process for this task alone, with no screen mounted.
 defineLocationTask(async (fixes) => {
   await services.start();
-  const startup = services.startupStore.getState();
-  if (startup.status === 'failed') reportError(startup.error);
-  else await locationSource.deliverFixes(fixes);
+  if (services.startupStore.getState().status === 'ready') await locationSource.deliverFixes(fixes);
 }, reportError);
 
 // App hides the splash screen when the fonts and the services are ready.
