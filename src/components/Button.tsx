@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { applyOpacity, type ColorName } from '../theme/themes';
+import type { ColorName } from '../theme/themes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { createThemedStyles, useAppTheme } from '../theme/useAppTheme';
 
@@ -15,7 +15,6 @@ const LABEL_COLORS = {
   secondary: 'text',
   outline: 'primary',
   dangerOutline: 'error',
-  tinted: 'primary',
   text: 'secondaryText',
 } as const satisfies Record<string, ColorName>;
 
@@ -78,6 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surfaceVariant },
   outline: { borderColor: colors.outline },
   dangerOutline: { borderColor: colors.outline },
-  tinted: { borderColor: colors.primary, backgroundColor: applyOpacity(colors.primary) },
   text: {},
 }));

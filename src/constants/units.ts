@@ -17,4 +17,5 @@ export const KMH_PER_MPS = 3.6;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const SECONDS_PER_MINUTE = 60;
+export const MINUTES_PER_HOUR = 60;
 export const SECONDS_PER_HOUR = 3600;

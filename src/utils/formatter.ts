@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type UnitSettings } from '../constants/units';
+import { MINUTES_PER_HOUR, SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type UnitSettings } from '../constants/units';
 
 import { shiftToLocalTime, type LocalDate } from './localDate';
 import type { Locale } from './locale';
@@ -69,8 +69,8 @@ function formatStopwatch(durationS: number): string {
 function formatDuration(durationS: number, translate: TFunction): string {
   if (durationS < SECONDS_PER_MINUTE) return translate('units.seconds', { seconds: Math.floor(durationS) });
   const totalMinutes = Math.round(durationS / SECONDS_PER_MINUTE);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
   return hours > 0 ? translate('units.hoursAndMinutes', { hours, minutes }) : translate('units.minutes', { minutes });
 }
 

@@ -3,10 +3,6 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
-import type { DataChange } from '../../services/serviceContext';
-
-/** Trip queries also hold vehicle names and odometers. */
-const STALE_KEY_PREFIXES: Record<DataChange, DataChange[]> = { trips: ['trips'], vehicles: ['vehicles', 'trips'] };
 
 /** Queries read the local database: they run offline, and are stale only after a data change. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
@@ -32,9 +28,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
   );
 
   useEffect(() => {
-    const unsubscribe = dataChanges.subscribe((change) => {
-      for (const prefix of STALE_KEY_PREFIXES[change]) void queryClient.invalidateQueries({ queryKey: [prefix] });
-    });
+    // A change of vehicles also affects these queries: they hold odometers and per-vehicle totals.
+    const unsubscribe = dataChanges.subscribe(() => void queryClient.invalidateQueries({ queryKey: ['trips'] }));
     return () => {
       unsubscribe();
       queryClient.clear();

@@ -6,7 +6,7 @@ import { Card, Divider } from '../../components/Card';
 import { BarChart, type Bar } from '../../components/charts/BarChart';
 import { IconButton } from '../../components/IconButton';
 import { QuantityText, StatRow, StatTile } from '../../components/StatTile';
-import { KMH_PER_MPS, SECONDS_PER_MINUTE } from '../../constants/units';
+import { KMH_PER_MPS, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../../constants/units';
 import { useLabelContext } from '../../hooks/useLabelContext';
 import { useSettings } from '../../hooks/useSettings';
 import { formatPeriodLabel, formatTripDistance, type LabelContext } from '../../services/history/historyLabels';
@@ -17,8 +17,6 @@ import { joinQuantity, type Quantity } from '../../utils/formatter';
 import type { LocalDate } from '../../utils/localDate';
 
 import { describeBar } from './periodBars';
-
-const MINUTES_PER_HOUR = 60;
 
 interface PeriodCardProps {
   totals: PeriodTotals;
